@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Locale } from '../../core/fields';
+import { loadTemplate } from '../../core/templates';
+import { ASSETS_DIRECTORY } from '../../paths';
+import { SIGN_IN_MESSAGES } from './messages';
+
+const LOGO = {
+  cid: 'logo@wellmet',
+  filename: 'wellmet.png',
+  content: readFileSync(path.join(ASSETS_DIRECTORY, 'public', 'logo.png')),
+};
+
+const renderHtml = loadTemplate('signInMail');
+
+interface SignInMailInput {
+  locale: Locale;
+  link: string;
+  code: string;
+  validMinutes: number;
+}
+
+interface SignInMail {
+  subject: string;
+  text: string;
+  html: string;
+  attachments: (typeof LOGO)[];
+}
+
+export function buildSignInMail({ locale, link, code, validMinutes }: SignInMailInput): SignInMail {
+  const text = SIGN_IN_MESSAGES[locale].mail(validMinutes);
+
+  return {
+    subject: text.subject,
+    text: [text.linkInstruction, link, text.codeInstruction, code, `${text.validity} ${text.unrequested}`].join('\n\n'),
+    html: renderHtml({ locale, text, link, code, logoContentId: LOGO.cid }),
+    attachments: [LOGO],
+  };
+}

@@ -1,0 +1,3 @@
+import type { StoredRecord } from '../records/schemas';
+
+export type OwnCard = StoredRecord<'ownCard'>;
