@@ -1,4 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-// This file and the bundle in dist/ are both one level below the package, so the path holds for either.
-export const ASSETS_DIRECTORY = fileURLToPath(new URL('../assets', import.meta.url));
+/** Resolves a path inside the package. This file and the bundle are both one directory below the package root. */
+export function resolvePackagePath(relativePath: string): string {
+  return fileURLToPath(new URL(`../${relativePath}`, import.meta.url));
+}
+
+export const ASSETS_DIRECTORY = resolvePackagePath('assets');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, LIMITS, lineSchema, localeSchema, timestampSchema } from '../../core/fields';
 
-const emailSchema = z.string().trim().toLowerCase().max(LIMITS.lineLength).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.lineLength).pipe(z.email());
 
 export const accountSchema = z
   .object({
@@ -15,8 +15,10 @@ export const accountSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'Account' });
+export type Account = z.infer<typeof accountSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), account: accountSchema }).meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;
 
 export const magicLinkRequestSchema = z.object({ email: emailSchema, locale: localeSchema });
 

@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+
+import type { Config } from './core/config';
+import type { Database } from './core/database';
+import type { FileStore } from './gateways/fileStore';
+import type { Mailer } from './gateways/mailer';
+
+/** Everything that an entry point passes to `buildServer`. */
+export interface Dependencies {
+  config: Config;
+  database: Database;
+  logger: Logger;
+  mailer: Mailer;
+  fileStore: FileStore;
+  getCurrentTime(): Date;
+}

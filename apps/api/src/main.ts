@@ -1,0 +1,29 @@
+import { loadConfig, parseEnvironment } from './core/config';
+import { openDatabase } from './core/database';
+import { startListener, stopListener, waitForShutdownSignal } from './core/listener';
+import { createLogger } from './core/logger';
+import { runEntryPoint } from './core/startup';
+import type { Dependencies } from './dependencies';
+import { createDiskFileStore, fileStoreEnvironmentSchema } from './gateways/fileStore';
+import { createSmtpMailer, smtpEnvironmentSchema } from './gateways/mailer';
+import { buildServer } from './server';
+
+await runEntryPoint(async () => {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    mailer: createSmtpMailer(parseEnvironment(smtpEnvironmentSchema, process.env)),
+    fileStore: createDiskFileStore(parseEnvironment(fileStoreEnvironmentSchema, process.env).FILE_STORE_DIRECTORY),
+    getCurrentTime: () => new Date(),
+    database: await openDatabase(config.databaseUrl, logger),
+  };
+
+  const server = await startListener(buildServer(dependencies), config.host, config.port);
+  logger.info({ address: server.address() }, 'Listening');
+
+  await waitForShutdownSignal();
+  await stopListener(server);
+  await dependencies.database.$client.end();
+});

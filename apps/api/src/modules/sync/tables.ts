@@ -1,0 +1,25 @@
+import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { ownerColumns } from '../auth/tables';
+import { revisionColumns } from '../records/columns';
+import type { RecordType } from '../records/schemas';
+import type { ChangeResult } from './schemas';
+
+export const tombstones = pgTable(
+  'tombstones',
+  { ...revisionColumns, type: text('type').$type<RecordType>().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id, table.type] }),
+    index().on(table.ownerId, table.revision, table.id),
+  ],
+);
+
+export const appliedChanges = pgTable(
+  'applied_changes',
+  {
+    ...ownerColumns,
+    changeId: uuid('change_id').notNull(),
+    rejection: jsonb('rejection').$type<ChangeResult['rejection']>(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.changeId] })],
+);
