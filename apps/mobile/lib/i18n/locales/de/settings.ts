@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type english from '../en/settings';
+
+export default {} satisfies Translation<typeof english>;
