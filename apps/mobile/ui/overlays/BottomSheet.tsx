@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durations, spacing } from '@/lib/theme/metrics';
+import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useBottomPadding } from '@/ui/layout/useBottomPadding';
+
+import { LayerOutlet } from './OverlayLayers';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { usePresentation } from './usePresentation';
+
+interface BottomSheetProps extends SheetPanelProps {
+  isOpen: boolean;
+  /** The sheet is gone: navigate, open a sibling sheet or present a system sheet from here. */
+  onClosed?(): void;
+}
+
+export function BottomSheet({ isOpen, onClosed, ...panelProps }: BottomSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const { keyboardOverlap } = useBottomPadding();
+  const isMotionReduced = useReducedMotion();
+  const { layerId, handleHidden } = usePresentation(isOpen, onClosed);
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={panelProps.title}
+      onBackButtonPress={() => panelProps.onRequestClose()}
+      onBackdropPress={() => panelProps.onRequestClose()}
+      onModalHide={handleHidden}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={durations.slow}
+      animationOutTiming={durations.normal}
+      backdropTransitionInTiming={durations.slow}
+      backdropTransitionOutTiming={durations.normal}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      deviceHeight={frame.height}
+      hideModalContentWhileAnimating
+      statusBarTranslucent
+      useNativeDriver
+      style={styles.modal}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.passThrough}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.passThrough}>
+          <View style={[styles.passThrough, { paddingTop: insets.top + spacing.md }, !isOpen && styles.closing]}>
+            <SheetPanel {...panelProps} />
+          </View>
+        </KeyboardAvoidingView>
+        {isOpen && <LayerOutlet layerId={layerId} />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  passThrough: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Screen } from '@/ui/layout/Screen';
+import { StackHeader } from '@/ui/layout/StackHeader';
+
+import { LayerOutlet, useOverlayLayer } from './OverlayLayers';
+
+interface ViewerModalProps {
+  isOpen: boolean;
+  onRequestClose(): void;
+  title?: string;
+  action?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ViewerModal({
+  isOpen,
+  onRequestClose,
+  title,
+  action,
+  footer,
+  children,
+}: ViewerModalProps): ReactElement {
+  const layerId = useOverlayLayer(isOpen);
+  return (
+    <Modal
+      visible={isOpen}
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => onRequestClose()}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <Screen
+          header={<StackHeader backKind="close" title={title} action={action} onBack={onRequestClose} />}
+          footer={footer}
+        >
+          {children}
+        </Screen>
+        <LayerOutlet layerId={layerId} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
