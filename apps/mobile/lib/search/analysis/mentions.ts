@@ -1,0 +1,79 @@
+import { getLexicon } from '../taxonomy/lexicon';
+import type { Term } from '../taxonomy/types';
+import type { Token } from './tokens';
+
+/** One occurrence of a taxonomy term. `tokens` are in sentence order, from index `start` to index `end` inclusive. */
+export type Mention = { term: Term; tokens: readonly Token[]; start: number; end: number };
+
+const MAX_PAIR_DISTANCE = 3;
+
+function findPhraseTerms(first: Token, second: Token | undefined): readonly Term[] {
+  return (second && getLexicon().phraseTerms.get(`${first.word.stem} ${second.word.stem}`)) ?? [];
+}
+
+function findPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
+  return findPhraseTerms(first, tokens[start + 1])
+    .filter(({ stems }) =>
+      stems.every((stem, offset) => {
+        const token = tokens[start + offset];
+        return token?.word.stem === stem && token.clauseIndex === first.clauseIndex;
+      }),
+    )
+    .map((term) => {
+      const end = start + term.stems.length - 1;
+      return { term, tokens: tokens.slice(start, end + 1), start, end };
+    });
+}
+
+function hasPreposition({ link }: Token): boolean {
+  return link === 'audience' || link === 'preposition';
+}
+
+/** Two-word terms with words in between ("hire three developers") or reversed ("photographer for a wedding"). */
+function findLoosePairs(tokens: readonly Token[], first: Token, start: number): Mention[] {
+  const mentions: Mention[] = [];
+  let hasSubjectBetween = false;
+  let hasPrepositionBetween = false;
+  for (let end = start + 1; end <= start + MAX_PAIR_DISTANCE && !first.word.isParticle; end += 1) {
+    const second = tokens[end];
+    if (second?.clauseIndex !== first.clauseIndex) break;
+    hasPrepositionBetween ||= hasPreposition(second);
+    if (hasSubjectBetween && hasPrepositionBetween) break;
+    const forwardTerms = end > start + 1 ? findPhraseTerms(first, second) : [];
+    const reversedTerms = hasSubjectBetween ? [] : findPhraseTerms(second, first);
+    for (const term of second.word.isParticle ? [] : forwardTerms.concat(reversedTerms)) {
+      if (term.stems.length === 2) mentions.push({ term, tokens: [first, second], start, end });
+    }
+    hasSubjectBetween ||= second.word.isSubject;
+  }
+  return mentions;
+}
+
+function findLongestPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
+  const phrases = findPhrases(tokens, first, start);
+  return phrases.filter((phrase) => phrases.every((other) => other.end <= phrase.end));
+}
+
+function findSingleWords(_tokens: readonly Token[], token: Token, start: number): Mention[] {
+  return token.word.terms.map((term) => ({ term, tokens: [token], start, end: start }));
+}
+
+/** Finds the taxonomy terms in a sentence. A phrase hides the terms inside it. */
+export function findMentions(tokens: readonly Token[], includesProblems: boolean): Mention[] {
+  const mentions: Mention[] = [];
+  const usedTokens = new Set<Token>();
+  const isVisible = (mention: Mention): boolean =>
+    (includesProblems || mention.term.strength !== 'problem') && mention.tokens.some((token) => !usedTokens.has(token));
+
+  for (const findCandidates of [findLongestPhrases, findLoosePairs, findSingleWords]) {
+    tokens.forEach((token, start) => {
+      const candidates = findCandidates(tokens, token, start);
+      if (candidates.length === 0) return;
+      for (const mention of candidates.filter(isVisible)) {
+        mentions.push(mention);
+        if (mention.term.strength === 'strong') mention.tokens.forEach((used) => usedTokens.add(used));
+      }
+    });
+  }
+  return mentions.sort((first, second) => first.start - second.start);
+}

@@ -1,0 +1,102 @@
+import type { NeedKind } from '@/lib/api/types';
+
+import { analyzeMeaning, analyzeText, type Meaning } from '../analysis/meaning';
+import { analyzeWord, analyzeWords, listParts, type Word } from '../analysis/words';
+import { removeDuplicates } from '../collections';
+import { getLexicon } from '../taxonomy/lexicon';
+import { countPostings, type WordIndex } from './wordIndex';
+
+export type RetrievalRequest = { question: string; searchTerms: readonly string[]; needKind: NeedKind };
+
+export type Question = {
+  needKind: NeedKind;
+  /** The question's own meaning. */
+  meaning: Meaning;
+  /** The meaning of each search term. */
+  termMeanings: readonly Meaning[];
+  /** The words to look up, without function words and `place`. */
+  words: readonly Word[];
+  termWords: readonly Word[];
+  /** Where the contact, or the contact's family, has to be. */
+  place: Word | undefined;
+  placeField: 'homeCity' | 'familyLocation';
+  /** The question describes a remembered person instead of a need. */
+  isRecollection: boolean;
+};
+
+const MAX_WORD_COUNT = 80;
+const MAX_CORRECTION_COUNT = 3;
+const MIN_CORRECTED_LENGTH = 5;
+/** In a longer question, an unknown short word is more often a correct word that no note happens to use. */
+const MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS = 3;
+const MIN_LONG_WORD_LENGTH = 9;
+
+function isUnknown(wordIndex: WordIndex, word: Word): boolean {
+  return (
+    word.isSubject &&
+    !word.nameType &&
+    !getLexicon().termStems.has(word.stem) &&
+    countPostings(wordIndex, word) === 0 &&
+    (word.parts.length === 0 || word.parts.some((part) => isUnknown(wordIndex, part)))
+  );
+}
+
+/** The nearest word of the contacts or the taxonomy. Among equally near words, the most frequent one. */
+function correctWord(wordIndex: WordIndex, word: Word): Word {
+  const corrections = [wordIndex.dictionary, getLexicon().dictionary]
+    .flatMap((dictionary) => dictionary.findCorrections(word.key))
+    .map(({ key, distance }) => ({ word: analyzeWord(key), distance }))
+    .sort(
+      (first, second) =>
+        first.distance - second.distance ||
+        countPostings(wordIndex, second.word) - countPostings(wordIndex, first.word),
+    );
+  return corrections[0]?.word ?? word;
+}
+
+function correctSpelling(wordIndex: WordIndex, words: readonly Word[]): Word[] {
+  const isShort = words.filter((word) => word.isSubject).length <= MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS;
+  const minLength = isShort ? MIN_CORRECTED_LENGTH : MIN_LONG_WORD_LENGTH;
+  const misspelled = words
+    .filter((word) => word.key.length >= minLength && isUnknown(wordIndex, word))
+    .slice(0, MAX_CORRECTION_COUNT);
+  return words.map((word) => (misspelled.includes(word) ? correctWord(wordIndex, word) : word));
+}
+
+function findPlace(wordIndex: WordIndex, words: readonly Word[]): Word | undefined {
+  const isContactPlace = (word: Word): boolean =>
+    wordIndex.getPostings('homeCity', word).size + wordIndex.getPostings('familyLocation', word).size > 0;
+  return (
+    words.find((word) => word.nameType === 'city' && wordIndex.getPostings('name', word).size === 0) ??
+    words.find(
+      (word, index) => words[index - 1]?.functionClass === 'preposition' && !word.functionClass && isContactPlace(word),
+    )
+  );
+}
+
+/** A compound that no contact has is looked up by its parts. */
+function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
+  const isName = (word: Word): boolean => word.key.length > 2 && wordIndex.getPostings('name', word).size > 0;
+  const contentWords = words.filter((word) => word.functionClass === undefined || (words.length <= 2 && isName(word)));
+  return removeDuplicates(
+    contentWords.flatMap((word) => (countPostings(wordIndex, word) > 0 ? word : listParts(word))),
+  );
+}
+
+export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, needKind }: RetrievalRequest): Question {
+  const { familyWords, recollectionWords } = getLexicon();
+  const words = correctSpelling(wordIndex, analyzeWords(question).slice(0, MAX_WORD_COUNT));
+  const place = findPlace(wordIndex, words);
+  const meaning = analyzeMeaning(words, 'seek');
+  const isAboutFamily = meaning.subjectStems.length <= 2 && words.some(({ key }) => familyWords.has(key));
+  return {
+    needKind,
+    meaning,
+    termMeanings: searchTerms.map((term) => ({ ...analyzeText(term, 'seek'), languages: meaning.languages })),
+    words: listLookupWords(wordIndex, words).filter((word) => word !== place),
+    termWords: listLookupWords(wordIndex, searchTerms.flatMap(analyzeWords).slice(0, MAX_WORD_COUNT)),
+    place,
+    placeField: isAboutFamily ? 'familyLocation' : 'homeCity',
+    isRecollection: words.some(({ key }) => recollectionWords.has(key)),
+  };
+}

@@ -1,0 +1,112 @@
+import { findMainConcept } from '../analysis/meaning';
+import type { Indexes } from '../contactRecords';
+import type { IndexedNeed } from '../matching/needIndex';
+import { MATCH_THRESHOLD } from '../matching/scoring';
+import { createCoverage } from './coverage';
+import type { Question } from './question';
+
+export type RankedContact = { contactId: string; score: number; need: IndexedNeed | undefined };
+
+const ANSWER_THRESHOLD = 0.5;
+const MIN_ANSWER_COVERAGE = 0.58;
+const MIN_CONCEPT_SCORE = 0.35;
+const MAX_CONTACT_COUNT = 60;
+const SEARCH_TERM_WEIGHT = 0.9;
+const ROLE_WEIGHT = 0.95;
+/** The share of the score that the weaker of the two signals contributes. */
+const SECOND_SIGNAL_SHARE = 0.25;
+/** Keeps a contact among the candidates, but below `ANSWER_THRESHOLD`. */
+const CANDIDATE_ONLY_FACTOR = 0.49;
+const RESIDENT_SCORE = 0.8;
+
+/** Maps 0 to 0, `threshold` to `ANSWER_THRESHOLD` and 1 to 1. */
+function calibrateScore(score: number, threshold: number): number {
+  if (score < threshold) return (score / threshold) * ANSWER_THRESHOLD;
+  return ANSWER_THRESHOLD + ((score - threshold) / (1 - threshold)) * (1 - ANSWER_THRESHOLD);
+}
+
+/** The stronger signal decides whether a contact is an answer, and the weaker one only orders the answers. */
+function combineSignals(first: number, second: number): number {
+  const stronger = Math.max(first, second);
+  const floor = stronger >= ANSWER_THRESHOLD ? ANSWER_THRESHOLD : 0;
+  return floor + (stronger - floor) * (1 - SECOND_SIGNAL_SHARE * (1 - Math.min(first, second)));
+}
+
+function matchConcepts(
+  { needIndex }: Indexes,
+  question: Question,
+  isEligible: (contactId: string) => boolean,
+): Map<string, RankedContact> {
+  const matches = new Map<string, RankedContact>();
+  for (const meaning of [question.meaning, ...question.termMeanings]) {
+    const isTerm = meaning !== question.meaning;
+    const found = needIndex.findMatches({
+      meaning,
+      kind: question.needKind,
+      minScore: MIN_CONCEPT_SCORE,
+      maxContactCount: isTerm ? MAX_CONTACT_COUNT / 2 : MAX_CONTACT_COUNT,
+      isEligible: ({ contactId }) => isEligible(contactId),
+    });
+    for (const { need, score: needScore } of found) {
+      const { contactId } = need;
+      const score = needScore * (isTerm ? SEARCH_TERM_WEIGHT : 1) * (need.needId === null ? ROLE_WEIGHT : 1);
+      if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { contactId, score, need });
+    }
+  }
+  return matches;
+}
+
+function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: string) => boolean): RankedContact[] {
+  const conceptMatches = matchConcepts(indexes, question, isEligible);
+  const coverage = createCoverage(indexes, question.words, question.needKind);
+  const termCoverage = createCoverage(indexes, question.termWords, question.needKind);
+  const contactIds = new Set([
+    ...conceptMatches.keys(),
+    ...coverage.findContactIds(isEligible),
+    ...termCoverage.findContactIds(isEligible),
+  ]);
+  return [...contactIds].map((contactId) => {
+    const match = conceptMatches.get(contactId);
+    const conceptScore = calibrateScore(match?.score ?? 0, MATCH_THRESHOLD);
+    const wordScore = Math.max(
+      calibrateScore(coverage.scoreContact(contactId), MIN_ANSWER_COVERAGE),
+      termCoverage.scoreContact(contactId) * CANDIDATE_ONLY_FACTOR,
+    );
+    const score = combineSignals(conceptScore * (question.isRecollection ? CANDIDATE_ONLY_FACTOR : 1), wordScore);
+    return { contactId, score, need: match?.need };
+  });
+}
+
+/** "I'm in Lisbon for a conference, who could I have coffee with?" asks for a place and nothing else. */
+function asksForService({ meaning, needKind }: Question): boolean {
+  const kind = findMainConcept(meaning)?.concept.kind;
+  return kind === 'service' || kind === 'skill' || meaning.serviceTypes.length > 0 || needKind === 'seek';
+}
+
+function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Question['place']>): RankedContact[] {
+  const { wordIndex } = indexes;
+  const residents = wordIndex.getPostings(question.placeField, place);
+  const sentenceFields = question.needKind === 'seek' ? (['seek'] as const) : (['offer', 'note', 'profile'] as const);
+  const mentions = sentenceFields.map((field) => wordIndex.getPostings(field, place));
+  const isAtPlace = (contactId: string): boolean =>
+    residents.has(contactId) || mentions.some((postings) => postings.has(contactId));
+
+  const hasSubject = question.words.some((word) => word.isSubject) || question.termWords.length > 0;
+  const ranked = hasSubject ? rankBySubject(indexes, question, isAtPlace) : [];
+  if (ranked.some(({ score }) => score >= ANSWER_THRESHOLD) || (hasSubject && asksForService(question))) return ranked;
+
+  // "Who did I meet in Hamburg?" is answered by the notes, and "Who lives in Hamburg?" by the home cities.
+  const contactIds = question.isRecollection ? wordIndex.getPostings('note', place).keys() : residents.keys();
+  const score = question.isRecollection && hasSubject ? RESIDENT_SCORE * CANDIDATE_ONLY_FACTOR : RESIDENT_SCORE;
+  return [...contactIds].map((contactId) => ({ contactId, score, need: undefined }));
+}
+
+/** The contacts that may answer `question`, best first. From a score of 0.5 upward a contact is an answer. */
+export function rankContacts(indexes: Indexes, question: Question, limit: number): RankedContact[] {
+  const { place } = question;
+  const ranked = place ? rankByPlace(indexes, question, place) : rankBySubject(indexes, question, () => true);
+  return ranked
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .slice(0, limit);
+}

@@ -1,0 +1,81 @@
+import { getWordKey, splitText } from '../analysis/splitting';
+import { stemWord } from '../analysis/stemming';
+import { getOrCreate } from '../collections';
+import { createDictionary, type Dictionary } from '../dictionary';
+import { compileWordLists, type WordLists } from '../wordLists/wordLists';
+import { createConcept, getConcept, linkConcept } from './concepts';
+import { DOMAINS } from './domains';
+import type { Concept, ConceptDefinition, Term, TermStrength } from './types';
+
+export type Lexicon = WordLists & {
+  concepts: Map<string, Concept>;
+  /** Terms of one word, by stem. */
+  wordTerms: Map<string, Term[]>;
+  /** Terms of several words, by the stems of their first two words joined by a space. */
+  phraseTerms: Map<string, Term[]>;
+  /** The stem of every word that occurs in a term, by key. */
+  stemsByKey: Map<string, string>;
+  termStems: Set<string>;
+  /** Keys of the words in strong terms, for spelling correction. */
+  dictionary: Dictionary;
+};
+
+function addTerm(lexicon: Lexicon, concept: Concept, strength: TermStrength, text: string): void {
+  const keys = splitText(text)
+    .map(getWordKey)
+    .filter((key) => !lexicon.functionWords.has(key));
+  const stems = keys.map((key) => getOrCreate(lexicon.stemsByKey, key, () => stemWord(key)));
+  for (const stem of stems) lexicon.termStems.add(stem);
+  if (strength === 'strong') keys.forEach(lexicon.dictionary.add);
+  const terms = stems.length === 1 ? lexicon.wordTerms : lexicon.phraseTerms;
+  getOrCreate(terms, stems.slice(0, 2).join(' '), () => []).push({ concept, strength, keys, stems });
+}
+
+function addTerms(lexicon: Lexicon, concept: Concept, definition: ConceptDefinition): void {
+  const { en, de, terms, problemTerms, weakTerms } = definition;
+  for (const text of [en, de, ...terms.split(',')]) addTerm(lexicon, concept, 'strong', text);
+  for (const text of problemTerms?.split(',') ?? []) addTerm(lexicon, concept, 'problem', text);
+  for (const text of weakTerms?.split(',') ?? []) addTerm(lexicon, concept, 'weak', text);
+}
+
+function* compileLexicon(): Generator<void, Lexicon> {
+  const lexicon: Lexicon = {
+    ...(yield* compileWordLists()),
+    concepts: new Map(),
+    wordTerms: new Map(),
+    phraseTerms: new Map(),
+    stemsByKey: new Map(),
+    termStems: new Set(),
+    dictionary: createDictionary(),
+  };
+  const definitions = DOMAINS.flatMap((domain) => Object.entries(domain));
+  for (const [id, definition] of definitions) lexicon.concepts.set(id, createConcept(id, definition));
+  for (const [id, definition] of definitions) {
+    yield;
+    linkConcept(lexicon.concepts, id, definition);
+    addTerms(lexicon, getConcept(lexicon.concepts, id), definition);
+  }
+  return lexicon;
+}
+
+const compilation = compileLexicon();
+let compiledLexicon: Lexicon | undefined;
+
+function advanceCompilation(): void {
+  const step = compilation.next();
+  if (step.done) compiledLexicon = step.value;
+}
+
+/** Compiles the taxonomy in short steps, so that the first analysis does not block for the whole compilation. */
+export function* prepareTaxonomy(): Generator<void, void> {
+  while (!compiledLexicon) {
+    advanceCompilation();
+    yield;
+  }
+}
+
+/** Completes whatever `prepareTaxonomy` has not compiled yet. */
+export function getLexicon(): Lexicon {
+  while (!compiledLexicon) advanceCompilation();
+  return compiledLexicon;
+}

@@ -1,0 +1,62 @@
+import { getWordKey } from '../analysis/splitting';
+import { stemWord } from '../analysis/stemming';
+import {
+  FAMILY_WORDS,
+  FUNCTION_WORDS,
+  GENERIC_WORDS,
+  PARTICLES,
+  RECOLLECTION_WORDS,
+  type FunctionWordClass,
+} from './functionWords';
+import { CITIES, COUNTRIES, LANGUAGES } from './places';
+import { SERVICE_TYPE_WORDS, type ServiceType } from './serviceTypes';
+
+export type WordLists = {
+  functionWords: Map<string, FunctionWordClass>;
+  particles: Set<string>;
+  recollectionWords: Set<string>;
+  familyWords: Set<string>;
+  genericStems: Set<string>;
+  serviceTypesByStem: Map<string, ServiceType>;
+  /** The first name of each entry, by the key of each of its names. */
+  cities: Map<string, string>;
+  countries: Map<string, string>;
+  languages: Map<string, string>;
+};
+
+function parseKeys(list: string): string[] {
+  return list.split(/\s+/).map(getWordKey);
+}
+
+function parseClasses<Class extends string>(lists: Record<Class, string>): [string, Class][] {
+  return (Object.keys(lists) as Class[]).flatMap((name) =>
+    parseKeys(lists[name]).map((key): [string, Class] => [key, name]),
+  );
+}
+
+function parseAliases(list: string): Map<string, string> {
+  const canonicalNames = new Map<string, string>();
+  for (const entry of parseKeys(list)) {
+    const names = entry.split('/');
+    for (const name of names) canonicalNames.set(name, names[0] ?? name);
+  }
+  return canonicalNames;
+}
+
+export function* compileWordLists(): Generator<void, WordLists> {
+  const genericStems = new Set(parseKeys(GENERIC_WORDS).map(stemWord));
+  yield;
+  const serviceTypesByStem = new Map(parseClasses(SERVICE_TYPE_WORDS).map(([key, type]) => [stemWord(key), type]));
+  yield;
+  return {
+    functionWords: new Map(parseClasses(FUNCTION_WORDS).reverse()),
+    particles: new Set(parseKeys(PARTICLES)),
+    recollectionWords: new Set(parseKeys(RECOLLECTION_WORDS)),
+    familyWords: new Set(parseKeys(FAMILY_WORDS)),
+    genericStems,
+    serviceTypesByStem,
+    cities: parseAliases(CITIES),
+    countries: parseAliases(COUNTRIES),
+    languages: parseAliases(LANGUAGES),
+  };
+}
