@@ -3,12 +3,13 @@ import express from 'express';
 
 import { loadConfig } from '../src/core/config';
 import { openDatabase } from '../src/core/database';
-import { startListener, stopListener, waitForShutdownSignal } from '../src/core/listener';
+import { startListener } from '../src/core/listener';
 import { createLogger } from '../src/core/logger';
 import { runEntryPoint } from '../src/core/startup';
 import type { Dependencies } from '../src/dependencies';
 import { createDiskFileStore } from '../src/gateways/fileStore';
 import type { Mail } from '../src/gateways/mailer';
+import { serveUntilShutdown } from '../src/lifecycle';
 import { resolvePackagePath } from '../src/paths';
 import { buildServer } from '../src/server';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databases';
@@ -48,7 +49,5 @@ await runEntryPoint(async () => {
   const server = await startListener(app, LOOPBACK_HOST, config.port);
   console.log(`Wellmet server: http://${LOOPBACK_HOST}:${config.port}`);
 
-  await waitForShutdownSignal();
-  await stopListener(server);
-  await dependencies.database.$client.end();
+  await serveUntilShutdown(server, dependencies);
 });

@@ -1,11 +1,12 @@
 import { loadConfig, parseEnvironment } from './core/config';
 import { openDatabase } from './core/database';
-import { startListener, stopListener, waitForShutdownSignal } from './core/listener';
+import { startListener } from './core/listener';
 import { createLogger } from './core/logger';
 import { runEntryPoint } from './core/startup';
 import type { Dependencies } from './dependencies';
 import { createDiskFileStore, fileStoreEnvironmentSchema } from './gateways/fileStore';
 import { createSmtpMailer, smtpEnvironmentSchema } from './gateways/mailer';
+import { serveUntilShutdown } from './lifecycle';
 import { buildServer } from './server';
 
 await runEntryPoint(async () => {
@@ -23,7 +24,5 @@ await runEntryPoint(async () => {
   const server = await startListener(buildServer(dependencies), config.host, config.port);
   logger.info({ address: server.address() }, 'Listening');
 
-  await waitForShutdownSignal();
-  await stopListener(server);
-  await dependencies.database.$client.end();
+  await serveUntilShutdown(server, dependencies);
 });

@@ -1,5 +1,9 @@
 import type { Route } from './core/routes';
 import type { Dependencies } from './dependencies';
+import { authRoutes } from './modules/auth/routes';
 import { healthRoutes } from './modules/health/routes';
+import { imageRoutes } from './modules/images/routes';
+import { recordRoutes } from './modules/records/routes';
+import { syncRoutes } from './modules/sync/routes';
 
-export const routes: Route<Dependencies>[] = [healthRoutes].flat();
+export const routes: Route<Dependencies>[] = [healthRoutes, authRoutes, syncRoutes, recordRoutes, imageRoutes].flat();

@@ -41,12 +41,16 @@ export class HttpError extends Error {
   }
 }
 
+export function describeFirstIssue({ issues: [issue] }: z.ZodError): { field: string; message: string } {
+  const field = issue?.path.join('.') || 'body';
+  return { field, message: `${field}: ${issue?.message}` };
+}
+
 /** Parses `input`, or throws a 400 that names the first invalid field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const issue = result.error.issues[0];
-  const field = issue?.path.join('.') || 'body';
-  throw new HttpError('invalid_request', `${field}: ${issue?.message}`, field);
+  const { field, message } = describeFirstIssue(result.error);
+  throw new HttpError('invalid_request', message, field);
 }

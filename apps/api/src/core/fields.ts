@@ -32,7 +32,11 @@ export const lineSchema = z
 /** Lowercase only: PostgreSQL returns UUIDs in lowercase, and ids are compared as strings. */
 export const idSchema = z.uuid().lowercase();
 
-export const timestampSchema = z.iso.datetime();
+/** Normalized to `toISOString()` form, so that timestamps compare as strings. */
+export const timestampSchema = z.iso
+  .datetime({ abort: true })
+  .refine((timestamp) => !timestamp.startsWith('0000'), 'year must not be 0000')
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
 
 export const localeSchema = z.enum(['en', 'de']).meta({ id: 'Locale' });
 export type Locale = z.infer<typeof localeSchema>;

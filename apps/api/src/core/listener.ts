@@ -23,7 +23,3 @@ export async function stopListener(server: Server): Promise<void> {
   await promisify(server.close.bind(server))();
   clearTimeout(timeout);
 }
-
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-}

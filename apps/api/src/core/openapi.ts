@@ -5,8 +5,9 @@ import type { RouteContract } from './routes';
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } } as const;
 
-function describeRequestBody({ body, requestMediaTypes }: RouteContract): NonNullable<RouteConfig['request']>['body'] {
-  if (body) return { required: true, content: { 'application/json': { schema: body } } };
+function describeRequestBody(contract: RouteContract): NonNullable<RouteConfig['request']>['body'] {
+  const { body, documentedBody, requestMediaTypes } = contract;
+  if (body) return { required: true, content: { 'application/json': { schema: documentedBody ?? body } } };
   if (!requestMediaTypes) return undefined;
   return { required: true, content: Object.fromEntries(requestMediaTypes.map((type) => [type, BINARY_CONTENT])) };
 }

@@ -18,6 +18,8 @@ export interface RouteContract {
   query?: z.ZodObject;
   /** Schema of a JSON request body. */
   body?: z.ZodType;
+  /** Documented in place of `body`, for a handler that validates the body's items one by one. */
+  documentedBody?: z.ZodType;
   /** Media types of a request body that is not JSON. */
   requestMediaTypes?: string[];
   /** Schema of a JSON response. Without it and `responseMediaType`, the route answers 204. */

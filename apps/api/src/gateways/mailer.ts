@@ -5,7 +5,9 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
-  html?: string;
+  html: string;
+  /** Inline images, which `html` references by `cid`. */
+  attachments: { cid: string; filename: string; content: Buffer }[];
 }
 
 export interface Mailer {

@@ -145,4 +145,7 @@ export const recordSchemas = {
 export type RecordType = keyof typeof recordSchemas;
 export type StoredRecord<Type extends RecordType> = z.infer<(typeof recordSchemas)[Type]>;
 
-export const recordTypeSchema = z.enum(Object.keys(recordSchemas) as RecordType[]).meta({ id: 'RecordType' });
+/** Contacts come first, so writing in this order satisfies the foreign keys. */
+export const RECORD_TYPES = Object.keys(recordSchemas) as RecordType[];
+
+export const recordTypeSchema = z.enum(RECORD_TYPES).meta({ id: 'RecordType' });

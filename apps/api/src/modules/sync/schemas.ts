@@ -59,6 +59,12 @@ export type Change = z.infer<typeof changeSchema>;
 
 export const pushRequestSchema = z.object({ changes: z.array(changeSchema).max(LIMITS.changesPerBatch) });
 
+/** Checks only what a result needs, so that one invalid change cannot fail its batch. */
+export const pushEnvelopeSchema = z.object({
+  changes: z.array(z.looseObject({ id: z.string() })).max(LIMITS.changesPerBatch),
+});
+export type UnvalidatedChange = z.infer<typeof pushEnvelopeSchema>['changes'][number];
+
 const changeResultSchema = z
   .object({
     changeId: idSchema,
@@ -67,6 +73,7 @@ const changeResultSchema = z
   })
   .meta({ id: 'ChangeResult' });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
+export type Rejection = NonNullable<ChangeResult['rejection']>;
 
 export const pushResponseSchema = z.object({ results: z.array(changeResultSchema) });
 

@@ -3,7 +3,7 @@ import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-co
 import { ownerColumns } from '../auth/tables';
 import { revisionColumns } from '../records/columns';
 import type { RecordType } from '../records/schemas';
-import type { ChangeResult } from './schemas';
+import type { Rejection } from './schemas';
 
 export const tombstones = pgTable(
   'tombstones',
@@ -19,7 +19,7 @@ export const appliedChanges = pgTable(
   {
     ...ownerColumns,
     changeId: uuid('change_id').notNull(),
-    rejection: jsonb('rejection').$type<ChangeResult['rejection']>(),
+    rejection: jsonb('rejection').$type<Rejection>(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.changeId] })],
 );
