@@ -18,6 +18,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],

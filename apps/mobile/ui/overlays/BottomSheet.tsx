@@ -20,19 +20,31 @@ interface BottomSheetProps extends SheetPanelProps {
   onClosed?(): void;
 }
 
-export function BottomSheet({ isOpen, onClosed, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const { keyboardOverlap } = useBottomPadding();
   const isMotionReduced = useReducedMotion();
   const { layerId, handleHidden } = usePresentation(isOpen, onClosed);
+
+  function requestClose(): void {
+    if (isOpen) onRequestClose();
+  }
+
+  // The library's own backdrop takes screen reader focus without a label; the grabber is the labelled control.
+  const scrim = (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={requestClose}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    />
+  );
+
   return (
     <Modal
       isVisible={isOpen}
-      aria-label={panelProps.title}
-      onBackButtonPress={() => panelProps.onRequestClose()}
-      onBackdropPress={() => panelProps.onRequestClose()}
+      onBackButtonPress={requestClose}
       onModalHide={handleHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -40,7 +52,7 @@ export function BottomSheet({ isOpen, onClosed, ...panelProps }: BottomSheetProp
       animationOutTiming={durations.normal}
       backdropTransitionInTiming={durations.slow}
       backdropTransitionOutTiming={durations.normal}
-      backdropColor={colors.scrim}
+      customBackdrop={scrim}
       backdropOpacity={1}
       deviceHeight={frame.height}
       hideModalContentWhileAnimating
@@ -52,7 +64,7 @@ export function BottomSheet({ isOpen, onClosed, ...panelProps }: BottomSheetProp
       <GestureHandlerRootView style={styles.passThrough}>
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.passThrough}>
           <View style={[styles.passThrough, { paddingTop: insets.top + spacing.md }, !isOpen && styles.closing]}>
-            <SheetPanel {...panelProps} />
+            <SheetPanel onRequestClose={requestClose} {...panelProps} />
           </View>
         </KeyboardAvoidingView>
         {isOpen && <LayerOutlet layerId={layerId} />}
@@ -63,6 +75,7 @@ export function BottomSheet({ isOpen, onClosed, ...panelProps }: BottomSheetProp
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  scrim: { flex: 1 },
   passThrough: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   closing: { pointerEvents: 'none' },
 });

@@ -28,7 +28,6 @@ export function ViewerModal({
   return (
     <Modal
       visible={isOpen}
-      aria-label={title}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
