@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { evaluateExtraction } from './extraction';
 import { evaluateIntros } from './intros';
 import { printMetrics, type Metric } from './metric';
 import { readNetwork } from './network';
@@ -10,6 +11,7 @@ type Evaluation = (dataDirectory: string) => Metric[] | Promise<Metric[]>;
 const EVALUATIONS: readonly Evaluation[] = [
   (dataDirectory) => evaluateIntros(readNetwork(dataDirectory)),
   (dataDirectory) => evaluateSearch(readNetwork(dataDirectory)),
+  evaluateExtraction,
 ];
 
 async function runEvaluations(dataDirectory: string | undefined): Promise<void> {

@@ -10,9 +10,11 @@ import type { Dependencies } from '../src/dependencies';
 import { createDiskFileStore } from '../src/gateways/fileStore';
 import type { Mail } from '../src/gateways/mailer';
 import { serveUntilShutdown } from '../src/lifecycle';
+import { createAiChain } from '../src/modules/ai/chain';
 import { resolvePackagePath } from '../src/paths';
 import { buildServer } from '../src/server';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databases';
+import { fakeFeedbackRoute } from './fakeFeedbackRoute';
 import { createMailCatcher, parseSignInMail } from './mailCatcher';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -41,6 +43,7 @@ await runEntryPoint(async () => {
     logger,
     mailer: mailCatcher,
     fileStore: createDiskFileStore(process.env.FILE_STORE_DIRECTORY || resolvePackagePath('.data/files')),
+    aiChain: [...createAiChain(process.env), fakeFeedbackRoute],
     getCurrentTime: () => new Date(),
     database: await openDatabase(config.databaseUrl, logger),
   };

@@ -4,6 +4,7 @@ import type { Config } from './core/config';
 import type { Database } from './core/database';
 import type { FileStore } from './gateways/fileStore';
 import type { Mailer } from './gateways/mailer';
+import type { AiRoute } from './modules/ai/aiRoute';
 
 /** Everything that an entry point passes to `buildServer`. */
 export interface Dependencies {
@@ -12,5 +13,7 @@ export interface Dependencies {
   logger: Logger;
   mailer: Mailer;
   fileStore: FileStore;
+  /** Tried in order until one answers. */
+  aiChain: AiRoute[];
   getCurrentTime(): Date;
 }

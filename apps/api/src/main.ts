@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies';
 import { createDiskFileStore, fileStoreEnvironmentSchema } from './gateways/fileStore';
 import { createSmtpMailer, smtpEnvironmentSchema } from './gateways/mailer';
 import { serveUntilShutdown } from './lifecycle';
+import { createAiChain } from './modules/ai/chain';
 import { buildServer } from './server';
 
 await runEntryPoint(async () => {
@@ -17,6 +18,7 @@ await runEntryPoint(async () => {
     logger,
     mailer: createSmtpMailer(parseEnvironment(smtpEnvironmentSchema, process.env)),
     fileStore: createDiskFileStore(parseEnvironment(fileStoreEnvironmentSchema, process.env).FILE_STORE_DIRECTORY),
+    aiChain: createAiChain(process.env),
     getCurrentTime: () => new Date(),
     database: await openDatabase(config.databaseUrl, logger),
   };

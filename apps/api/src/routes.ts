@@ -1,9 +1,17 @@
 import type { Route } from './core/routes';
 import type { Dependencies } from './dependencies';
+import { aiRoutes } from './modules/ai/routes';
 import { authRoutes } from './modules/auth/routes';
 import { healthRoutes } from './modules/health/routes';
 import { imageRoutes } from './modules/images/routes';
 import { recordRoutes } from './modules/records/routes';
 import { syncRoutes } from './modules/sync/routes';
 
-export const routes: Route<Dependencies>[] = [healthRoutes, authRoutes, syncRoutes, recordRoutes, imageRoutes].flat();
+export const routes: Route<Dependencies>[] = [
+  healthRoutes,
+  authRoutes,
+  syncRoutes,
+  recordRoutes,
+  imageRoutes,
+  aiRoutes,
+].flat();

@@ -15,6 +15,7 @@ import { createLogger } from '../src/core/logger';
 import { rateLimits } from '../src/core/tables';
 import type { Dependencies } from '../src/dependencies';
 import { createDiskFileStore } from '../src/gateways/fileStore';
+import { createAiChain } from '../src/modules/ai/chain';
 import { createSession } from '../src/modules/auth/sessions';
 import { findOrCreateUser } from '../src/modules/auth/users';
 import { buildServer } from '../src/server';
@@ -41,6 +42,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logger,
     mailer: mailCatcher,
     fileStore: createDiskFileStore(fileDirectory),
+    aiChain: createAiChain(options.environment ?? {}),
     getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
     database: await openDatabase(databaseUrl, logger),
     ...options.dependencies,

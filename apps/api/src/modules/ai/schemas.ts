@@ -5,10 +5,21 @@ import { needKindSchema, taskKindSchema } from '../records/schemas';
 
 const MAX_CANDIDATE_COUNT = 30;
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const timeZoneSchema = lineSchema.refine(isTimeZone, 'must be an IANA time zone');
+
 export const aiRouteNameSchema = z.enum(['primary', 'secondary', 'builtIn']);
 
 export const extractCaptureInputSchema = z
-  .object({ text: textSchema, capturedAt: timestampSchema, timeZone: lineSchema, locale: localeSchema })
+  .object({ text: textSchema, capturedAt: timestampSchema, timeZone: timeZoneSchema, locale: localeSchema })
   .meta({ id: 'ExtractCaptureInput' });
 
 export const extractCaptureOutputSchema = z
@@ -80,3 +91,14 @@ export const draftFeedbackInputSchema = z
   .meta({ id: 'DraftFeedbackInput' });
 
 export const draftFeedbackOutputSchema = z.object({ draft: textSchema }).meta({ id: 'DraftFeedbackOutput' });
+
+export type AiRouteName = z.infer<typeof aiRouteNameSchema>;
+export type TaskKind = z.infer<typeof taskKindSchema>;
+export type ExtractCaptureInput = z.infer<typeof extractCaptureInputSchema>;
+export type ExtractCaptureOutput = z.infer<typeof extractCaptureOutputSchema>;
+export type InterpretMessageInput = z.infer<typeof interpretMessageInputSchema>;
+export type InterpretMessageOutput = z.infer<typeof interpretMessageOutputSchema>;
+export type SelectContactsInput = z.infer<typeof selectContactsInputSchema>;
+export type SelectContactsOutput = z.infer<typeof selectContactsOutputSchema>;
+export type DraftFeedbackInput = z.infer<typeof draftFeedbackInputSchema>;
+export type DraftFeedbackOutput = z.infer<typeof draftFeedbackOutputSchema>;

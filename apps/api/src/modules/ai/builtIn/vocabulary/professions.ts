@@ -1,0 +1,61 @@
+import { definePhrases, PhraseTable } from '../text/PhraseTable';
+
+/**
+ * The head word of a role. A `profession` is a service that others could use, so it counts as an offer; a `position`
+ * does not. German words also match their feminine forms and the compounds that end in them.
+ */
+export const ROLE_NOUNS = new PhraseTable({
+  position: `
+    ceo, cfo, cto, coo, cmo, cio, cpo, cro, ciso, chro, md, gm, vp, svp, evp, pm, po, vice president, president, founder
+    co-founder, cofounder, co founder, owner, co-owner, partner, director, head, lead, manager, chief, officer, chair
+    chairman, chairwoman, executive, principal, associate, assistant, intern, student, candidate, professor, lecturer
+    dean, board member, entrepreneur, supervisor, coordinator, administrator, rep, representative, buyer, mayor
+    secretary, treasurer, postdoc, trainee, apprentice, headteacher, councillor, freelancer
+    gf, geschäftsführer, gründer, inhaber, leiter, leitung, vorstand, vorsitzende, vorsitzender, direktor, chef
+    prokurist, gesellschafter, referent, assistent, doktorand, praktikant, unternehmer, bürgermeister, einkäufer
+    sachbearbeiter, mitarbeiter, eigentümer, betreiber, besitzer`,
+  profession: `
+    accountant, actor, actress, actuary, adviser, advisor, agent, analyst, angel, animator, appraiser, architect, artist
+    attorney, auditor, author, babysitter, baker, banker, barber, barista, barrister, bartender, beekeeper, blacksmith
+    blogger, bookkeeper, brewer, bricklayer, broker, builder, butcher, cabinetmaker, cameraman, carer, carpenter, caterer
+    pastry|private|personal|head chef, childminder, chiropractor, choreographer, cinematographer, cleaner, coach, composer
+    consultant, contractor, controller, cook, copywriter, counsel, counsellor, counselor, cpa, creator, curator, dancer
+    dealer, decorator, dentist, designer, dev, developer, dietitian, distributor, dj, doctor, doula, drummer, driver
+    editor, engineer, expert, facilitator, farmer, filmmaker, fitter, florist, fundraiser, gardener, ghostwriter
+    goldsmith, gp, groomer, guide, hairdresser, handyman, headhunter, illustrator, importer, influencer, inspector
+    installer, instructor, interpreter, investor, jeweller, jeweler, joiner, journalist, landscaper, lawyer, librarian
+    locksmith, maker, manufacturer, marketer, masseur, masseuse, mechanic, mediator, mentor, midwife, moderator, nanny
+    notary, nurse, organiser, organizer, osteopath, painter, paralegal, paramedic, photographer, physio, pilot, planner
+    plasterer, plumber, podcaster, potter, practitioner, producer, programmer, proofreader, publisher, realtor, recruiter
+    reporter, researcher, restorer, roaster, roofer, sculptor, seamstress, singer, solicitor, sommelier, speaker, surgeon
+    supplier, surveyor, tailor, teacher, tester, tiler, trainer, translator, tutor, underwriter, upholsterer, vc, vet
+    videographer, walker, welder, wholesaler, winemaker, worker, writer, scrum master, art|creative|film director
+    virtual assistant, fractional|interim cfo|cto|cmo|coo, social media manager, property|wealth|event manager
+    anwalt, anwältin, apotheker, architekt, arzt, ärztin, autor, bäcker, bauer, berater, bestatter, betreuer, bildhauer
+    brauer, buchhalter, chirurg, dachdecker, dolmetscher, dozent, elektriker, entwickler, erzieher, experte, expertin
+    fahrer, fotograf, friseur, frisör, gärtner, gastronom, grafiker, gutachter, händler, handwerker, hebamme, imker
+    informatiker, ingenieur, installateur, jurist, koch, köchin, konditor, künstler, landwirt, leger, lehrer, lektor
+    logopäde, logopädin, macher, makler, maler, maurer, mechaniker, mechatroniker, meister, metzger, monteur, musiker
+    notar, optiker, osteopathin, pädagoge, pädagogin, pfleger, planer, praktiker, produzent, programmierer, prüfer
+    redakteur, redner, regisseur, sachverständige, sachverständiger, sänger, schauspieler, schlosser, schmied, schneider
+    schreiner, sprecher, statiker, tagesmutter, techniker, texter, therapeut, tischler, übersetzer, verwalter, videograf
+    vermittler, winzer, wissenschaftler, zimmerer, zimmermann, klempner, kosmetiker, restaurator, stb, kameramann`,
+});
+
+/** Endings that make a profession of a word outside the list: "audiologist", "optician", "Kardiologin". */
+export const PROFESSION_ENDINGS = `
+  ologist apist atrist ician ientist ategist ialist onist omist macist ylist icist ianist arist emist ienist etist
+  grapher smith keeper maker arian ologe ologin`
+  .trim()
+  .split(/\s+/);
+
+/** Endings of an agent noun, which is a profession after "is a" or "works as". */
+export const AGENT_ENDINGS = ['er', 'or', 'ist', 'ant', 'eur', 'erin', 'orin', 'istin', 'eurin'];
+
+export const ROLE_INTRODUCERS = definePhrases("is|'s|as a|an, shes|hes a|an, ist, als");
+
+/** Adjectives that describe a person, not the role. */
+export const ROLE_ADJECTIVES = definePhrases(`
+  nice, great, lovely, friendly, brilliant, good, young, old, new, cool, amazing, fantastic, talented, super, experienced
+  excellent, smart, fun, interesting, local, fellow, nette, netter, netten, tolle, toller, tollen, junge, junger, jungen
+  gute, guter, guten, neue, neuer, neuen, sympathische, sympathischer, erfahrene, erfahrener, gelernte, gelernter`);

@@ -1,0 +1,49 @@
+import { definePhrases, PhraseTable } from '../text/PhraseTable';
+
+/** Phrases that state a task wherever they occur. */
+export const TASK_PHRASES = new PhraseTable({
+  followUp: `
+    follow up, follow-up, followup, f/u, f/up, fup, check in with|on, check back, touch base, circle back, reach out
+    get back to, get in touch, drop him|her|them a line|note|message, wv, wiedervorlage`,
+  call: `
+    give him|her|them a call|ring|buzz|bell, call|ring|phone back, callback, schedule|book|arrange a call, set up a call
+    rückruf`,
+});
+
+/** Verbs that state a task only as an instruction: "book a table", but not "a book about tables". */
+export const TASK_VERBS = new PhraseTable({
+  followUp: 'ping, chase, nudge, contact, text, message, reconnect, check in, catch up, write to, reply, respond, fu',
+  call: 'call, ring, phone, ruf, rufe',
+  send: 'send, email, e-mail, mail, forward, share, post, ship, dm, schick, schicke, sende',
+  other: `
+    book, reserve, buy, get, order, invite, introduce, intro, connect, schedule, arrange, set up, prepare, bring, return
+    ask, thank, congratulate, review, read, write, draft, check, look up|into, pick up, find, meet, visit, pay, sign, add
+    organise, organize, remind, wish, give, lend, recommend, confirm, make, put, take, tell, grab, drop off, print`,
+});
+
+/** German infinitives, which end their instruction: "am Freitag anrufen". */
+export const CLAUSE_FINAL_TASK_VERBS = new PhraseTable({
+  followUp: `
+    nachfassen, nachzufassen, nachhaken, nachzuhaken, nachfragen, nachzufragen, melden, kontaktieren, anschreiben
+    anpingen, antworten, zurückmelden, kontakt aufnehmen`,
+  call: 'anrufen, anzurufen, zurückrufen, zurückzurufen, telefonieren, durchklingeln, anklingeln',
+  send: `
+    schicken, zuschicken, zuzuschicken, senden, zusenden, zuzusenden, mailen, weiterleiten, weiterzuleiten, rüberschicken
+    verschicken, zukommen lassen, mail schreiben, e-mail schreiben`,
+  other: `
+    reservieren, buchen, einladen, einzuladen, besorgen, bestellen, vorbereiten, vorzubereiten, mitbringen, mitzubringen
+    zurückgeben, gratulieren, vereinbaren, ausmachen, vorstellen, vorzustellen, raussuchen, abholen, bedanken, vernetzen
+    kaufen, organisieren, unterschreiben, überweisen, prüfen, lesen, fragen, zurückbringen, eintragen, machen, schreiben`,
+});
+
+/** The owner's commitment: whatever follows is a task. */
+export const COMMITMENTS = definePhrases(`
+  remind me, reminder, todo, to-do, task, next step, action item, dont forget to, remember to, make sure to, note to self to
+  i should|must|will|'ll|owe|gotta, i need|have|promised|want|ought|agreed|offered to, i 've got to, i promised, promised to
+  i said i 'd|would|'ll|will, told him|her|them i 'd|would|'ll|will, i 'm going to, owe him|her|them
+  erinnere|erinner mich, erinnerung, aufgabe, nicht vergessen, ich soll|muss|sollte|werde|wollte|will
+  soll|muss|sollte|werde ich, ich habe|hab versprochen, habe|hab ihm|ihr versprochen`);
+
+/** These make an instruction of a following verb unless the contact is their subject. */
+export const OBLIGATIONS = definePhrases(`
+  need|have|got|ought to, should, must, will, gotta, to do, let 's, muss, soll, sollte`);
