@@ -24,6 +24,7 @@ export default {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
+  tooLong: 'Verwende höchstens {{limit, number}} Zeichen.',
   undo: 'Rückgängig',
   quote: { open: '„', close: '“' },
   need: { seek: 'Sucht', offer: 'Bietet' },

@@ -1,4 +1,16 @@
 import type { Translation } from '../../translation';
 import type english from '../en/shell';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  tabs: { home: 'Start', assistant: 'Assistent', contacts: 'Kontakte', me: 'Ich' },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Der Link ist vielleicht veraltet oder unvollständig.',
+    action: 'Zum Start',
+  },
+  crash: { title: 'Etwas ist schiefgelaufen', message: 'Alles, was du gespeichert hast, ist noch da.' },
+  storageError: {
+    title: 'Deine Notizen ließen sich nicht öffnen',
+    message: 'Nichts wurde geändert oder gelöscht. Versuche es noch einmal oder starte dein Handy neu.',
+  },
+} satisfies Translation<typeof english>;

@@ -1,4 +1,17 @@
 import type { Translation } from '../../translation';
 import type english from '../en/sync';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  offline: 'Offline. Du kannst weiterarbeiten.',
+  offlineWithChanges_one: 'Offline. {{count}} Änderung wird später synchronisiert.',
+  offlineWithChanges_other: 'Offline. {{count}} Änderungen werden später synchronisiert.',
+  failed: 'Synchronisieren klappt gerade nicht.',
+  failedWithChanges_one: 'Synchronisieren klappt gerade nicht. {{count}} Änderung wartet.',
+  failedWithChanges_other: 'Synchronisieren klappt gerade nicht. {{count}} Änderungen warten.',
+  retrying: 'Wird synchronisiert …',
+  expired: 'Melde dich erneut an, um zu synchronisieren. Nichts geht verloren.',
+  signIn: 'Anmelden',
+  firstSync: 'Deine Kontakte werden geladen …',
+  outboxFull:
+    'Auf diesem Handy warten schon so viele Änderungen wie möglich (1,5 MB). Geh online und versuche es dann erneut.',
+} satisfies Translation<typeof english>;

@@ -21,6 +21,7 @@ export default {
   retry: 'Try again',
   save: 'Save',
   saveFailed: 'That could not be saved. Please try again.',
+  tooLong: 'Use at most {{limit, number}} characters.',
   undo: 'Undo',
   quote: { open: '“', close: '”' },
   need: { seek: 'Looking for', offer: 'Offers' },
