@@ -1,0 +1,4 @@
+export {
+  SignedInLayout as default,
+  signedInRouteSettings as unstable_settings,
+} from '@/features/shell/layouts/SignedInLayout';

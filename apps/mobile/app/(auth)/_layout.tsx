@@ -1,0 +1,1 @@
+export { AuthLayout as default, authRouteSettings as unstable_settings } from '@/features/shell/layouts/AuthLayout';

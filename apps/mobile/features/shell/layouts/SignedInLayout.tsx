@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStackOptions } from '../hooks/useStackOptions';
+
+/** A link or reminder that opens a screen on a cold start still has the tabs to go back to. */
+export const signedInRouteSettings = { anchor: '(tabs)' };
+
+export function SignedInLayout(): ReactElement {
+  return <Stack screenOptions={useStackOptions()} />;
+}
