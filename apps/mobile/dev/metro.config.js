@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The product's source and the packages lie above this project root.
+config.watchFolders = [path.resolve(__dirname, '..'), path.resolve(__dirname, '../../../node_modules')];
+
+module.exports = config;
