@@ -32,15 +32,6 @@ export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }:
     if (isOpen) onRequestClose();
   }
 
-  // The library's own backdrop takes screen reader focus without a label; the grabber is the labelled control.
-  const scrim = (
-    <View
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={requestClose}
-      style={[styles.scrim, { backgroundColor: colors.scrim }]}
-    />
-  );
-
   return (
     <Modal
       isVisible={isOpen}
@@ -52,7 +43,7 @@ export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }:
       animationOutTiming={durations.normal}
       backdropTransitionInTiming={durations.slow}
       backdropTransitionOutTiming={durations.normal}
-      customBackdrop={scrim}
+      customBackdrop={<View style={[styles.fill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={1}
       deviceHeight={frame.height}
       hideModalContentWhileAnimating
@@ -61,9 +52,15 @@ export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }:
       style={styles.modal}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.passThrough}>
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.passThrough}>
-          <View style={[styles.passThrough, { paddingTop: insets.top + spacing.md }, !isOpen && styles.closing]}>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.fill}>
+          <View style={[styles.dock, { paddingTop: insets.top + spacing.md }, !isOpen && styles.closing]}>
+            {/* The content covers the backdrop, so it takes the tap. Screen readers use the grabber. */}
+            <View
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={requestClose}
+              style={StyleSheet.absoluteFill}
+            />
             <SheetPanel onRequestClose={requestClose} {...panelProps} />
           </View>
         </KeyboardAvoidingView>
@@ -75,7 +72,7 @@ export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }:
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  scrim: { flex: 1 },
-  passThrough: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+  dock: { flex: 1, justifyContent: 'flex-end' },
   closing: { pointerEvents: 'none' },
 });
