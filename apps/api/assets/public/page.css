@@ -127,9 +127,6 @@ footer {
 
 .own-card {
   --logo-teal: #bfe8e0;
-  display: flex;
-  gap: 16px;
-  justify-content: space-between;
   min-height: 144px;
   padding: 20px 22px;
   border-radius: 28px;
@@ -144,9 +141,10 @@ footer {
 }
 
 .own-card .logo {
-  width: 36px;
-  height: 36px;
-  margin-top: 2px;
+  float: right;
+  width: 32px;
+  height: 32px;
+  margin-left: 12px;
 }
 
 form {
@@ -241,6 +239,7 @@ input[aria-invalid] {
   border-radius: 28px;
   background: var(--card-background);
   text-align: center;
+  text-wrap: balance;
 }
 
 .notice > p {

@@ -7,7 +7,7 @@ const renderNotice = loadTemplate('notice');
 
 interface Notice {
   locale: Locale;
-  /** An id in `assets/public/icons.svg`. */
+  /** An icon of the `iconSprite` partial. */
   icon: 'clock' | 'link-off' | 'smartphone';
   title: string;
   body: string;

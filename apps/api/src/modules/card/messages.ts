@@ -14,7 +14,7 @@ const ENGLISH = {
     downloadHint: 'Use this button if the download didn’t start.',
   }),
   rateLimit: (ownerName: string, minutes: number) =>
-    `Too many people sent their details from this network. Switch to mobile data, try again in ${minutes} min, ` +
+    `Too many people sent their details from this network. Switch to mobile data, try again in ${minutes}\u00A0min, ` +
     `or ask ${ownerName} for the offline QR code.`,
   labels: { name: 'Name', email: 'Email', phone: 'Phone', company: 'Company' },
   errors: {
@@ -48,7 +48,7 @@ const GERMAN: typeof ENGLISH = {
     downloadHint: 'Nutze den Button, falls der Download nicht startet.',
   }),
   rateLimit: (ownerName, minutes) =>
-    `Aus diesem Netzwerk kamen zu viele Einträge. Wechsle zu mobilen Daten, versuche es in ${minutes} Min. erneut ` +
+    `Aus diesem Netzwerk kamen zu viele Einträge. Wechsle zu mobilen Daten, versuche es in ${minutes}\u00A0Min. erneut ` +
     `oder frage ${ownerName} nach dem Offline-QR-Code.`,
   labels: { name: 'Name', email: 'E-Mail', phone: 'Telefon', company: 'Firma' },
   errors: {
