@@ -9,6 +9,7 @@ import { runEntryPoint } from '../src/core/startup';
 import type { Dependencies } from '../src/dependencies';
 import { createDiskFileStore } from '../src/gateways/fileStore';
 import type { Mail } from '../src/gateways/mailer';
+import { createPassSigner } from '../src/gateways/passSigner';
 import { serveUntilShutdown } from '../src/lifecycle';
 import { createAiChain } from '../src/modules/ai/chain';
 import { resolvePackagePath } from '../src/paths';
@@ -16,6 +17,7 @@ import { buildServer } from '../src/server';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databases';
 import { fakeFeedbackRoute } from './fakeFeedbackRoute';
 import { createMailCatcher, parseSignInMail } from './mailCatcher';
+import { createSelfSignedPassOptions } from './passCertificate';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -42,6 +44,7 @@ await runEntryPoint(async () => {
     config,
     logger,
     mailer: mailCatcher,
+    passSigner: createPassSigner(createSelfSignedPassOptions()),
     fileStore: createDiskFileStore(process.env.FILE_STORE_DIRECTORY || resolvePackagePath('.data/files')),
     aiChain: [...createAiChain(process.env), fakeFeedbackRoute],
     getCurrentTime: () => new Date(),

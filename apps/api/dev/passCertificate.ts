@@ -27,8 +27,6 @@ export function createSelfSignedPassOptions(): PassSignerOptions {
   return {
     passTypeId: 'pass.example.wellmet',
     teamId: 'DEVELOPMENT',
-    certificate: certificatePem,
-    wwdrCertificate: certificatePem,
-    privateKey,
+    certificates: { signerCert: certificatePem, signerKey: privateKey, wwdr: certificatePem },
   };
 }

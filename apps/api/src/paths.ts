@@ -4,5 +4,3 @@ import { fileURLToPath } from 'node:url';
 export function resolvePackagePath(relativePath: string): string {
   return fileURLToPath(new URL(`../${relativePath}`, import.meta.url));
 }
-
-export const ASSETS_DIRECTORY = resolvePackagePath('assets');

@@ -8,8 +8,24 @@ import { HttpError } from './core/errors';
 import { logRequests } from './core/logger';
 import type { Route } from './core/routes';
 import type { Dependencies } from './dependencies';
+import { createSignInPageRouter } from './modules/auth/pageRoutes';
 import { authenticateRequest } from './modules/auth/sessions';
+import { createCardPageRouter } from './modules/card/pageRoutes';
+import { resolvePackagePath } from './paths';
 import { routes } from './routes';
+
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    styleSrc: ["'self'"],
+    fontSrc: ["'self'"],
+    imgSrc: ["'self'"],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+};
 
 function registerRoute(app: Express, { contract, respond }: Route<Dependencies>, dependencies: Dependencies): void {
   const authenticate: RequestHandler = async (request, response, next) => {
@@ -29,13 +45,15 @@ export function buildServer(dependencies: Dependencies): Express {
   app.set('trust proxy', dependencies.config.trustProxyHops);
   app.set('etag', false);
 
-  app.use(logRequests(dependencies.logger), helmet(), compression());
+  app.use(logRequests(dependencies.logger), helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }), compression());
+  app.use('/assets', express.static(resolvePackagePath('assets/public'), { maxAge: '1h' }));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
 
   for (const route of routes) registerRoute(app, route, dependencies);
+  app.use(createCardPageRouter(dependencies), createSignInPageRouter(dependencies));
 
   app.use(() => {
     throw new HttpError('not_found', 'No route matches this method and path');

@@ -6,6 +6,8 @@ import type { RouteContract } from './routes';
 
 const FORM_BODY_BYTES = 64 * 1024;
 
+export const parseForm = express.urlencoded({ limit: FORM_BODY_BYTES });
+
 function requireMediaType(mediaTypes: string[]): RequestHandler {
   return (request, _response, next) => {
     if (request.is(mediaTypes) === false) {
@@ -21,7 +23,7 @@ export function createBodyParsers({ body, requestMediaTypes }: RouteContract): R
   if (!requestMediaTypes) return [];
   return [
     requireMediaType(requestMediaTypes),
-    express.urlencoded({ limit: FORM_BODY_BYTES }),
+    parseForm,
     express.raw({ type: requestMediaTypes, limit: LIMITS.imageBytes }),
   ];
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { StartupError } from './startup';
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 /** Parses environment variables, treating an empty one as unset. The error names each invalid variable. */
 export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
@@ -14,6 +14,15 @@ export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, envir
 
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new StartupError(`Invalid configuration. ${problems.join('; ')}`);
+}
+
+/** Parses the variables of an optional service: none of those in `schema`, or all. */
+export function parseOptionalEnvironment<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> | undefined {
+  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]);
+  return isConfigured ? parseEnvironment(schema, environment) : undefined;
 }
 
 const hourlyLimitSchema = z.coerce.number().int().min(1);

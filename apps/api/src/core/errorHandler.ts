@@ -11,7 +11,7 @@ interface ExpressError {
   limit?: number;
 }
 
-function toHttpError(error: unknown): HttpError {
+export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (isConnectionError(error)) return new HttpError('unavailable', 'The database is unavailable; retry later');
 

@@ -1,8 +1,8 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, like, or } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Config } from './config';
-import type { Database } from './database';
+import type { Database, Executor } from './database';
 import { HttpError } from './errors';
 import { rateLimits } from './tables';
 import { hashToken } from './tokens';
@@ -42,4 +42,9 @@ export async function consumeRateLimit(
     if (error instanceof RateLimiterRes) throw new RateLimitError(limit, Math.ceil(error.msBeforeNext / 1000));
     throw error;
   }
+}
+
+export async function deleteRateLimits(executor: Executor, subjects: [string, ...string[]]): Promise<void> {
+  const conditions = subjects.map((subject) => like(rateLimits.key, `%:${hashToken(subject)}`));
+  await executor.delete(rateLimits).where(or(...conditions));
 }

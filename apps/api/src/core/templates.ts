@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import Handlebars from 'handlebars';
 
-import { ASSETS_DIRECTORY } from '../paths';
+import { resolvePackagePath } from '../paths';
 
-const TEMPLATE_DIRECTORY = path.join(ASSETS_DIRECTORY, 'templates');
+const TEMPLATE_DIRECTORY = resolvePackagePath('assets/templates');
 const PARTIAL_DIRECTORY = path.join(TEMPLATE_DIRECTORY, 'partials');
 
 const handlebars = Handlebars.create();

@@ -3,6 +3,9 @@ import { createHash, createPrivateKey } from 'node:crypto';
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 
+import { type Environment, parseOptionalEnvironment } from '../core/config';
+import { privateKeyFileSchema } from '../core/pemFiles';
+
 export const APPLE_ORIGIN = 'https://appleid.apple.com';
 
 const REQUEST_TIMEOUT_MS = 5_000;
@@ -48,7 +51,14 @@ export interface AppleGateway {
   revokeToken(refreshToken: string): Promise<void>;
 }
 
-export interface AppleOptions {
+const appleEnvironmentSchema = z.object({
+  APPLE_CLIENT_ID: z.string(),
+  APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string(),
+  APPLE_PRIVATE_KEY_FILE: privateKeyFileSchema,
+});
+
+interface AppleOptions {
   /** Origin of the key set and the token endpoints. */
   origin: string;
   /** The Services ID. */
@@ -57,6 +67,13 @@ export interface AppleOptions {
   keyId: string;
   /** Content of the `.p8` file. */
   privateKey: string;
+}
+
+/** `code` is Apple's error name, such as `invalid_client`, or else the HTTP status. The logger keeps it. */
+async function readAppleError(response: Response): Promise<Error & { code: string }> {
+  const body = await response.json().catch(() => null);
+  const code = z.object({ error: z.string() }).safeParse(body).data?.error ?? String(response.status);
+  return Object.assign(new Error(`${response.url} answered ${code}`), { code });
 }
 
 export function createAppleGateway({ origin, clientId, teamId, keyId, privateKey }: AppleOptions): AppleGateway {
@@ -99,9 +116,9 @@ export function createAppleGateway({ origin, clientId, teamId, keyId, privateKey
     });
     if (response.ok) return tokenResponseSchema.parse(await response.json());
 
-    const errorBody = await response.text();
-    if (errorBody.includes('invalid_grant')) return null;
-    throw new Error(`Apple /auth/token answered ${response.status}: ${errorBody}`);
+    const error = await readAppleError(response);
+    if (error.code === 'invalid_grant') return null;
+    throw error;
   }
 
   return {
@@ -121,7 +138,21 @@ export function createAppleGateway({ origin, clientId, teamId, keyId, privateKey
 
     async revokeToken(refreshToken) {
       const response = await postForm('/auth/revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
-      if (!response.ok) throw new Error(`Apple /auth/revoke answered ${response.status}: ${await response.text()}`);
+      if (!response.ok) throw await readAppleError(response);
     },
   };
+}
+
+/** Returns undefined when `environment` holds no Apple variable. */
+export function loadAppleGateway(environment: Environment): AppleGateway | undefined {
+  const variables = parseOptionalEnvironment(appleEnvironmentSchema, environment);
+  if (!variables) return undefined;
+
+  return createAppleGateway({
+    origin: APPLE_ORIGIN,
+    clientId: variables.APPLE_CLIENT_ID,
+    teamId: variables.APPLE_TEAM_ID,
+    keyId: variables.APPLE_KEY_ID,
+    privateKey: variables.APPLE_PRIVATE_KEY_FILE,
+  });
 }

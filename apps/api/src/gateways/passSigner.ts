@@ -2,10 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PKPass } from 'passkit-generator';
+import { z } from 'zod';
 
-import { ASSETS_DIRECTORY } from '../paths';
+import { type Environment, parseOptionalEnvironment } from '../core/config';
+import { certificateFileSchema, privateKeyFileSchema } from '../core/pemFiles';
+import { resolvePackagePath } from '../paths';
 
-const IMAGE_DIRECTORY = path.join(ASSETS_DIRECTORY, 'pass');
+const IMAGE_DIRECTORY = resolvePackagePath('assets/pass');
 
 interface PassField {
   key: string;
@@ -27,21 +30,22 @@ export interface PassSigner {
   signPass(content: PassContent): Buffer;
 }
 
+const walletEnvironmentSchema = z.object({
+  WALLET_PASS_TYPE_ID: z.string(),
+  WALLET_TEAM_ID: z.string(),
+  WALLET_CERTIFICATE_FILE: certificateFileSchema,
+  WALLET_PRIVATE_KEY_FILE: privateKeyFileSchema,
+  WALLET_WWDR_CERTIFICATE_FILE: certificateFileSchema,
+});
+
 /** Certificates and the key are in PEM format. */
 export interface PassSignerOptions {
   passTypeId: string;
   teamId: string;
-  certificate: string;
-  privateKey: string;
-  wwdrCertificate: string;
+  certificates: { signerCert: string; signerKey: string; wwdr: string };
 }
 
-export function createPassSigner(options: PassSignerOptions): PassSigner {
-  const certificates = {
-    wwdr: options.wwdrCertificate,
-    signerCert: options.certificate,
-    signerKey: options.privateKey,
-  };
+export function createPassSigner({ passTypeId, teamId, certificates }: PassSignerOptions): PassSigner {
   const images = Object.fromEntries(
     readdirSync(IMAGE_DIRECTORY).map((fileName) => [fileName, readFileSync(path.join(IMAGE_DIRECTORY, fileName))]),
   );
@@ -50,8 +54,8 @@ export function createPassSigner(options: PassSignerOptions): PassSigner {
     signPass({ serialNumber, description, barcodeUrl, primaryFields, secondaryFields, backFields }) {
       const definition = {
         formatVersion: 1,
-        passTypeIdentifier: options.passTypeId,
-        teamIdentifier: options.teamId,
+        passTypeIdentifier: passTypeId,
+        teamIdentifier: teamId,
         serialNumber,
         description,
         organizationName: 'Wellmet',
@@ -66,4 +70,20 @@ export function createPassSigner(options: PassSignerOptions): PassSigner {
       return new PKPass(files, certificates).getAsBuffer();
     },
   };
+}
+
+/** Returns undefined when `environment` holds no wallet variable. */
+export function loadPassSigner(environment: Environment): PassSigner | undefined {
+  const variables = parseOptionalEnvironment(walletEnvironmentSchema, environment);
+  if (!variables) return undefined;
+
+  return createPassSigner({
+    passTypeId: variables.WALLET_PASS_TYPE_ID,
+    teamId: variables.WALLET_TEAM_ID,
+    certificates: {
+      signerCert: variables.WALLET_CERTIFICATE_FILE,
+      signerKey: variables.WALLET_PRIVATE_KEY_FILE,
+      wwdr: variables.WALLET_WWDR_CERTIFICATE_FILE,
+    },
+  });
 }

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import type { Locale } from '../../core/fields';
 import { loadTemplate } from '../../core/templates';
-import { ASSETS_DIRECTORY } from '../../paths';
+import type { Mail } from '../../gateways/mailer';
+import { resolvePackagePath } from '../../paths';
 import { SIGN_IN_MESSAGES } from './messages';
 
 const LOGO = {
   cid: 'logo@wellmet',
   filename: 'wellmet.png',
-  content: readFileSync(path.join(ASSETS_DIRECTORY, 'public', 'logo.png')),
+  content: readFileSync(resolvePackagePath('assets/public/logo.png')),
 };
 
 const renderHtml = loadTemplate('signInMail');
@@ -21,14 +21,7 @@ interface SignInMailInput {
   validMinutes: number;
 }
 
-interface SignInMail {
-  subject: string;
-  text: string;
-  html: string;
-  attachments: (typeof LOGO)[];
-}
-
-export function buildSignInMail({ locale, link, code, validMinutes }: SignInMailInput): SignInMail {
+export function buildSignInMail({ locale, link, code, validMinutes }: SignInMailInput): Omit<Mail, 'to'> {
   const text = SIGN_IN_MESSAGES[locale].mail(validMinutes);
 
   return {

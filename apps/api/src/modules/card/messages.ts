@@ -16,7 +16,7 @@ const ENGLISH = {
   rateLimit: (ownerName: string, minutes: number) =>
     `Too many people sent their details from this network. Switch to mobile data, try again in ${minutes}\u00A0min, ` +
     `or ask ${ownerName} for the offline QR code.`,
-  labels: { name: 'Name', email: 'Email', phone: 'Phone', company: 'Company' },
+  labels: { name: 'Name', email: 'Email', phone: 'Phone', company: 'Company', role: 'Role', website: 'Website', link: 'Card link' },
   errors: {
     name: 'Enter your name.',
     email: 'Enter an address like name@example.com, or leave this empty.',
@@ -31,7 +31,7 @@ const ENGLISH = {
     title: 'This link has expired',
     body: 'Go back to Wellmet and tap Add to Wallet again.',
   },
-  pass: { description: 'Wellmet contact card', role: 'Role', website: 'Website', link: 'Card link' },
+  passDescription: 'Wellmet contact card',
 };
 
 const GERMAN: typeof ENGLISH = {
@@ -50,7 +50,7 @@ const GERMAN: typeof ENGLISH = {
   rateLimit: (ownerName, minutes) =>
     `Aus diesem Netzwerk kamen zu viele Einträge. Wechsle zu mobilen Daten, versuche es in ${minutes}\u00A0Min. erneut ` +
     `oder frage ${ownerName} nach dem Offline-QR-Code.`,
-  labels: { name: 'Name', email: 'E-Mail', phone: 'Telefon', company: 'Firma' },
+  labels: { name: 'Name', email: 'E-Mail', phone: 'Telefon', company: 'Firma', role: 'Position', website: 'Website', link: 'Link zur Karte' },
   errors: {
     name: 'Gib deinen Namen ein.',
     email: 'Gib eine Adresse wie name@example.com ein oder lass das Feld leer.',
@@ -65,7 +65,7 @@ const GERMAN: typeof ENGLISH = {
     title: 'Dieser Link ist abgelaufen',
     body: 'Geh zurück zu Wellmet und füge die Karte noch einmal zu Wallet hinzu.',
   },
-  pass: { description: 'Wellmet-Kontaktkarte', role: 'Position', website: 'Website', link: 'Link zur Karte' },
+  passDescription: 'Wellmet-Kontaktkarte',
 };
 
 export const CARD_MESSAGES: Record<Locale, typeof ENGLISH> = { en: ENGLISH, de: GERMAN };

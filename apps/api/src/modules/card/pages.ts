@@ -1,8 +1,8 @@
 import type { Locale } from '../../core/fields';
 import { loadTemplate } from '../../core/templates';
-import type { OwnCard } from './schemas';
 import { CARD_MESSAGES } from './messages';
 import { splitName } from './names';
+import type { OwnCard } from './schemas';
 import { VISITOR_FIELD_NAMES, type VisitorErrors, type VisitorValues } from './visitorForm';
 
 const renderForm = loadTemplate('cardForm');
@@ -16,7 +16,7 @@ const INPUT_ATTRIBUTES = {
   company: { inputMode: 'text', autocomplete: 'organization', autocapitalize: 'words', isRequired: false },
 };
 
-interface FormState {
+export interface FormState {
   values?: VisitorValues;
   errors?: VisitorErrors;
   retryAfterSeconds?: number;
@@ -66,7 +66,7 @@ export function renderFormPage(card: OwnCard, locale: Locale, publicUrl: string,
   });
 }
 
-/** The page starts the download of `downloadPath` with a refresh header, which needs no script. */
+/** The page starts the download of `downloadPath` with a meta refresh, which needs no script. */
 export function renderConfirmationPage(card: OwnCard, locale: Locale, downloadPath: string): string {
   return renderConfirmation({ ...buildPageContext(card, locale), downloadPath });
 }

@@ -1,3 +1,6 @@
-import type { StoredRecord } from '../records/schemas';
+import type { z } from 'zod';
+
+import type { ownCardFieldsSchema, StoredRecord } from '../records/schemas';
 
 export type OwnCard = StoredRecord<'ownCard'>;
+export type OwnCardFields = z.infer<typeof ownCardFieldsSchema>;

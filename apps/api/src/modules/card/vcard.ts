@@ -7,8 +7,9 @@ export const VCARD_MEDIA_TYPE = 'text/vcard';
 
 /** vCard 3.0 has no date without a year; address books read this year as "unknown". */
 const UNKNOWN_YEAR = 1604;
+const MAX_FILE_NAME_LENGTH = 60;
 
-export interface VCardFields {
+interface VCardFields {
   name: string;
   role: string | null;
   company: string | null;
@@ -47,4 +48,10 @@ export function buildVCard({ name, role, company, phones, emails, website, homeC
   if (homeCity) vcard.addAddress({ locality: homeCity, type: ['home'] });
   if (birthday) addBirthday(vcard, birthday);
   return vcard.toString();
+}
+
+/** Keeps letters and digits only, so that a name can add no directory, extension or direction override. */
+export function getVCardFileName(name: string): string {
+  const characters = name.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? 'contact';
+  return `${[...characters].slice(0, MAX_FILE_NAME_LENGTH).join('')}.vcf`;
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '../../core/fields';
 const MIN_PHONE_DIGIT_COUNT = 5;
 
 export const VISITOR_FIELD_NAMES = ['name', 'email', 'phone', 'company'] as const;
-export type VisitorFieldName = (typeof VISITOR_FIELD_NAMES)[number];
+type VisitorFieldName = (typeof VISITOR_FIELD_NAMES)[number];
 export type VisitorValues = Record<VisitorFieldName, string>;
 
 /** Keys of `errors` in the page's messages. */
