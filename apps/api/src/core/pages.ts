@@ -50,6 +50,11 @@ export function handlePageErrors(logger: Logger): ErrorRequestHandler {
 
     const locale = selectLocale(request);
     const { title, tooLong, other } = ERROR_MESSAGES[locale];
-    sendNotice(response, status, { locale, icon: 'alert', title, body: code === 'payload_too_large' ? tooLong : other });
+    sendNotice(response, status, {
+      locale,
+      icon: 'alert',
+      title,
+      body: code === 'payload_too_large' ? tooLong : other,
+    });
   };
 }

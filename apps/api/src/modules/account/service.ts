@@ -37,6 +37,8 @@ export async function deleteAccount(dependencies: Dependencies, ownerId: string)
 
   // An outage at Apple must not block the deletion.
   if (appleRefreshToken) {
-    await apple?.revokeToken(appleRefreshToken).catch((error) => logger.warn({ err: error }, 'Apple token not revoked'));
+    await apple
+      ?.revokeToken(appleRefreshToken)
+      .catch((error) => logger.warn({ err: error }, 'Apple token not revoked'));
   }
 }

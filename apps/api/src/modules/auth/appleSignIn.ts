@@ -34,7 +34,12 @@ async function redeemCredential({ apple, config, logger }: Dependencies, body: A
 }
 
 /** The subject comes first, because the address of an Apple account can change. */
-async function resolveOwnerId(executor: Executor, identity: AppleIdentity, body: AppleSignIn, now: Date): Promise<string> {
+async function resolveOwnerId(
+  executor: Executor,
+  identity: AppleIdentity,
+  body: AppleSignIn,
+  now: Date,
+): Promise<string> {
   const [user] = await executor.select({ id: users.id }).from(users).where(eq(users.appleSubject, identity.subject));
   if (user) return user.id;
 

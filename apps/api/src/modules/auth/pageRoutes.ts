@@ -22,7 +22,9 @@ const appleCallbackSchema = z.record(z.string(), z.string()).catch({});
 
 function buildAppUrl(host: string, parameters: Record<string, string | undefined>): string {
   // URLSearchParams would write a space as "+", which not every deep link parser decodes.
-  const pairs = Object.entries(parameters).flatMap(([key, value]) => (value ? `${key}=${encodeURIComponent(value)}` : []));
+  const pairs = Object.entries(parameters).flatMap(([key, value]) =>
+    value ? `${key}=${encodeURIComponent(value)}` : [],
+  );
   return `wellmet://${host}?${pairs.join('&')}`;
 }
 

@@ -2,6 +2,7 @@ import { getIpGroup } from '../../core/clientIp';
 import { consumeRateLimit } from '../../core/rateLimit';
 import { defineRoute } from '../../core/routes';
 import type { Dependencies } from '../../dependencies';
+import { appleSignInSchema, signInWithApple } from './appleSignIn';
 import { redeemCode, redeemLinkToken, sendMagicLink } from './magicLink';
 import { magicLinkRedemptionSchema, magicLinkRequestSchema, sessionSchema } from './schemas';
 import { deleteSession } from './sessions';
@@ -38,6 +39,22 @@ export const authRoutes = [
       return 'linkToken' in body
         ? redeemLinkToken(dependencies, body.linkToken)
         : redeemCode(dependencies, body.email, body.code);
+    },
+  ),
+
+  defineRoute(
+    {
+      operationId: 'signInWithApple',
+      summary: 'Exchange an Apple credential for a session',
+      method: 'post',
+      path: '/auth/apple',
+      access: 'public',
+      body: appleSignInSchema,
+      response: sessionSchema,
+    },
+    async ({ body, request }, dependencies: Dependencies) => {
+      await consumeRateLimit(dependencies, 'signInRequestsPerIp', getIpGroup(request.ip));
+      return signInWithApple(dependencies, body);
     },
   ),
 

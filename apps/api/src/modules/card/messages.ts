@@ -16,7 +16,15 @@ const ENGLISH = {
   rateLimit: (ownerName: string, minutes: number) =>
     `Too many people sent their details from this network. Switch to mobile data, try again in ${minutes}\u00A0min, ` +
     `or ask ${ownerName} for the offline QR code.`,
-  labels: { name: 'Name', email: 'Email', phone: 'Phone', company: 'Company', role: 'Role', website: 'Website', link: 'Card link' },
+  labels: {
+    name: 'Name',
+    email: 'Email',
+    phone: 'Phone',
+    company: 'Company',
+    role: 'Role',
+    website: 'Website',
+    link: 'Card link',
+  },
   errors: {
     name: 'Enter your name.',
     email: 'Enter an address like name@example.com, or leave this empty.',
@@ -50,7 +58,15 @@ const GERMAN: typeof ENGLISH = {
   rateLimit: (ownerName, minutes) =>
     `Aus diesem Netzwerk kamen zu viele Einträge. Wechsle zu mobilen Daten, versuche es in ${minutes}\u00A0Min. erneut ` +
     `oder frage ${ownerName} nach dem Offline-QR-Code.`,
-  labels: { name: 'Name', email: 'E-Mail', phone: 'Telefon', company: 'Firma', role: 'Position', website: 'Website', link: 'Link zur Karte' },
+  labels: {
+    name: 'Name',
+    email: 'E-Mail',
+    phone: 'Telefon',
+    company: 'Firma',
+    role: 'Position',
+    website: 'Website',
+    link: 'Link zur Karte',
+  },
   errors: {
     name: 'Gib deinen Namen ein.',
     email: 'Gib eine Adresse wie name@example.com ein oder lass das Feld leer.',

@@ -28,12 +28,20 @@ export async function findSubmissionId(
     .select({ id: cardSubmissions.id })
     .from(cardSubmissions)
     .where(
-      and(eq(cardSubmissions.ownerId, card.id), eq(cardSubmissions.slug, card.slug), eq(cardSubmissions[column], value)),
+      and(
+        eq(cardSubmissions.ownerId, card.id),
+        eq(cardSubmissions.slug, card.slug),
+        eq(cardSubmissions[column], value),
+      ),
     );
   return submission?.id;
 }
 
-export async function findPassTokenOwner(executor: Executor, tokenHash: string, now: Date): Promise<string | undefined> {
+export async function findPassTokenOwner(
+  executor: Executor,
+  tokenHash: string,
+  now: Date,
+): Promise<string | undefined> {
   const [token] = await executor
     .select()
     .from(walletPassTokens)

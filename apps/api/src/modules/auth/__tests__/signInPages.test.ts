@@ -90,6 +90,8 @@ describe('POST /auth/apple/callback', () => {
   });
 
   it('reports a form without a token as an error', async () => {
-    expect(await postAppleCallback({ state: 'state' })).toBe('wellmet://apple-callback?error=invalid_request&state=state');
+    expect(await postAppleCallback({ state: 'state' })).toBe(
+      'wellmet://apple-callback?error=invalid_request&state=state',
+    );
   });
 });

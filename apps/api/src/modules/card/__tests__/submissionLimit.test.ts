@@ -24,7 +24,9 @@ async function startPeerServer(configOverrides = {}) {
 
 async function exhaustLimit(target, cardPath, headers = {}) {
   for (const index of [1, 2, 3, 4, 5]) {
-    await submitVisitorForm(target, cardPath, { name: `Visitor ${index}` }).set(headers).expect(303);
+    await submitVisitorForm(target, cardPath, { name: `Visitor ${index}` })
+      .set(headers)
+      .expect(303);
   }
 }
 
