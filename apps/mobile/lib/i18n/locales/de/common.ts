@@ -25,6 +25,21 @@ export default {
   save: 'Speichern',
   saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
   tooLong: 'Verwende höchstens {{limit, number}} Zeichen.',
+  invalid: {
+    required: 'Bitte fülle dieses Feld aus.',
+    email: 'Gib eine E-Mail-Adresse wie name@example.com ein.',
+    phone: 'Gib eine Telefonnummer mit mindestens 3 Ziffern ein.',
+  },
+  aiError: {
+    ownProviderFailed: 'Dein KI-Anbieter hat nicht geantwortet',
+    ownKeyRequired:
+      'Dieses Konto nutzt einen eigenen KI-Schlüssel. Trage ihn auf diesem Handy in den Einstellungen ein.',
+    offline: 'Dafür brauchst du eine Verbindung',
+    timeout: 'Das hat zu lange gedauert',
+    rateLimited: 'Du hast das Limit von 600 KI-Anfragen pro Stunde erreicht',
+    unauthorized: 'Melde dich erneut an, um fortzufahren',
+    unavailable: 'Das klappt gerade nicht',
+  },
   undo: 'Rückgängig',
   quote: { open: '„', close: '“' },
   need: { seek: 'Sucht', offer: 'Bietet' },
