@@ -15,9 +15,12 @@ import { createAiChain } from '../src/modules/ai/chain';
 import { resolvePackagePath } from '../src/paths';
 import { buildServer } from '../src/server';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databases';
+import { ensureDemoAccount } from './demo/accounts';
+import { DEMO_EMAIL } from './demo/content';
 import { fakeFeedbackRoute } from './fakeFeedbackRoute';
 import { createMailCatcher, parseSignInMail } from './mailCatcher';
 import { createSelfSignedPassOptions } from './passCertificate';
+import { createDevRouter } from './routes';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -51,9 +54,15 @@ await runEntryPoint(async () => {
     database: await openDatabase(config.databaseUrl, logger),
   };
 
-  const app = express().use(cors({ origin: LOOPBACK_ORIGIN }), buildServer(dependencies));
+  await ensureDemoAccount(dependencies, DEMO_EMAIL);
+
+  const app = express().use(
+    cors({ origin: LOOPBACK_ORIGIN }),
+    createDevRouter(dependencies, mailCatcher),
+    buildServer(dependencies),
+  );
   const server = await startListener(app, LOOPBACK_HOST, config.port);
-  console.log(`Wellmet server: http://${LOOPBACK_HOST}:${config.port}`);
+  console.log(`Wellmet server: http://${LOOPBACK_HOST}:${config.port} (demo account: ${DEMO_EMAIL})`);
 
   await serveUntilShutdown(server, dependencies);
 });
