@@ -38,7 +38,7 @@ export async function startServerProcess(environment: Record<string, string>): P
   return {
     url: `http://127.0.0.1:${port}`,
     stop() {
-      child.kill('SIGTERM');
+      if (!child.killed) child.kill('SIGTERM');
       return exitCode;
     },
   };

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { Server } from 'node:http';
 
 import { deleteExpiredRows } from './cleanup';
@@ -16,7 +15,8 @@ export async function serveUntilShutdown(
     deleteExpiredRows(database, getCurrentTime()).catch((error) => logger.error({ err: error }, 'Cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay: npm forwards a terminal's signal a second time, which would end the process at once.
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   clearInterval(cleanupTimer);
   await stopListener(server);
