@@ -30,6 +30,7 @@ function makeOptional(schema: StringSchema): OptionalString {
   return schema
     .transform((value: string | null) => value || null)
     .nullable()
+    .defined()
     .default(null);
 }
 
