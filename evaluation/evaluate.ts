@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { evaluateBusinessCards } from './businessCards';
 import { evaluateExtraction } from './extraction';
 import { evaluateIntros } from './intros';
 import { printMetrics, type Metric } from './metric';
@@ -12,6 +13,7 @@ const EVALUATIONS: readonly Evaluation[] = [
   (dataDirectory) => evaluateIntros(readNetwork(dataDirectory)),
   (dataDirectory) => evaluateSearch(readNetwork(dataDirectory)),
   evaluateExtraction,
+  evaluateBusinessCards,
 ];
 
 async function runEvaluations(dataDirectory: string | undefined): Promise<void> {

@@ -3,9 +3,9 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import type { AppleAuthorizer } from '../appleAuthorizer';
+import { APPLE_RETURN_URL } from './appleReturnUrl';
 
 const APPLE_DISCOVERY = { authorizationEndpoint: 'https://appleid.apple.com/auth/authorize' };
-const APP_RETURN_URL = 'wellmet://apple-callback';
 const CANCELLATION_ERROR = 'user_cancelled_authorize';
 
 export const nativeAppleAuthorizer: AppleAuthorizer = {
@@ -23,8 +23,8 @@ export const nativeAppleAuthorizer: AppleAuthorizer = {
     // Apple requires spaces to be percent-encoded.
     const authorizationUrl = (await request.makeAuthUrlAsync(APPLE_DISCOVERY)).replaceAll('+', '%20');
 
-    // promptAsync would wait for callbackUrl, but Apple posts there and the server redirects to APP_RETURN_URL.
-    const browserResult = await openAuthSessionAsync(authorizationUrl, APP_RETURN_URL);
+    // promptAsync would wait for callbackUrl, but Apple posts there and the server redirects to APPLE_RETURN_URL.
+    const browserResult = await openAuthSessionAsync(authorizationUrl, APPLE_RETURN_URL);
     if (browserResult.type !== 'success') return null;
 
     const result = request.parseReturnUrl(browserResult.url);
