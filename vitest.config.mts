@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
+  test: {
+    include: ['integration/**/*.test.ts'],
+    globalSetup: 'integration/support/startServer.ts',
+    testTimeout: 120_000,
+  },
+});
