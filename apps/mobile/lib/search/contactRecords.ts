@@ -4,7 +4,7 @@ import { analyzeText, findMainConcept, type Meaning } from './analysis/meaning';
 import { analyzeNeed, inheritRole } from './analysis/needs';
 import { analyzeWords, type Word } from './analysis/words';
 import type { IndexedNeed, NeedIndex } from './matching/needIndex';
-import type { Field, WordIndex } from './retrieval/wordIndex';
+import { isProperNameField, type Field, type WordIndex } from './retrieval/wordIndex';
 
 export type ContactEntry = { contact: Contact; notes: readonly Note[]; needs: readonly Need[] };
 
@@ -20,9 +20,7 @@ export type Indexes = { records: Map<string, ContactRecord>; wordIndex: WordInde
 
 function analyzeField(field: Field, text: string | null): Document['texts'][number] {
   const words = analyzeWords(text ?? '');
-  // A name or a company can be a function word elsewhere: Will, An, "Für Dich".
-  const isVerbatim = field === 'name' || field === 'profile';
-  return { field, words: isVerbatim ? words : words.filter((word) => word.functionClass === undefined) };
+  return { field, words: isProperNameField(field) ? words : words.filter((word) => word.functionClass === undefined) };
 }
 
 /** An offer that names no place is available where the contact lives. */

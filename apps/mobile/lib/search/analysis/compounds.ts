@@ -7,16 +7,22 @@ const MIN_HEAD_LENGTH = 4;
 const MIN_SOLE_KNOWN_PART_LENGTH = 6;
 const LINKING_ELEMENTS = ['', 's', 'n', 'en', 'es', 'e', 'er'];
 
+const INFINITIVE_ENDINGS = ['en', 'n'];
+
 function isKnownHead(lexicon: Lexicon, key: string): boolean {
   const stem = stemWord(key);
-  return lexicon.termStems.has(stem) || lexicon.genericStems.has(stem) || lexicon.serviceTypesByStem.has(stem);
+  return lexicon.termStems.has(stem) || lexicon.genericStems.has(stem) || lexicon.serviceWordsByStem.has(stem);
 }
 
-/** The known word in a modifier such as "hochzeits", without its linking element. */
+/** The known word in a modifier: a noun with a linking element ("hochzeits") or the root of a verb ("schwimm"). */
 function findModifier(lexicon: Lexicon, text: string): string | undefined {
-  return LINKING_ELEMENTS.filter((link) => text.endsWith(link))
-    .map((link) => text.slice(0, text.length - link.length))
-    .find((key) => key.length >= MIN_PART_LENGTH && (lexicon.stemsByKey.has(key) || lexicon.languages.has(key)));
+  const isKnown = (key: string): boolean =>
+    key.length >= MIN_PART_LENGTH && (lexicon.stemsByKey.has(key) || lexicon.languages.has(key));
+  for (const link of LINKING_ELEMENTS) {
+    const noun = text.slice(0, text.length - link.length);
+    if (text.endsWith(link) && isKnown(noun)) return noun;
+  }
+  return INFINITIVE_ENDINGS.map((ending) => text + ending).find(isKnown);
 }
 
 /** Splits a German compound into modifier and head, preferring two known parts, then a known head. */

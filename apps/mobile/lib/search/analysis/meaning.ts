@@ -3,7 +3,7 @@ import type { NeedKind } from '@/lib/api/types';
 import { removeDuplicates } from '../collections';
 import { getConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
-import type { ServiceType } from '../wordLists/serviceTypes';
+import { PREMISES_WORDS, type ServiceType } from '../wordLists/serviceTypes';
 import { findMentions, type Mention } from './mentions';
 import { createTokens, type Token } from './tokens';
 import { WEIGHT, weighConcepts, type WeightedConcept } from './weights';
@@ -39,14 +39,16 @@ function findLanguageLessons(tokens: readonly Token[], mentions: readonly Mentio
   const start = tokens.findIndex(({ word }) => word.nameType === 'language');
   const token = tokens[start];
   if (!token || !tokens.some(({ word }) => word.serviceType === 'teaching')) return [];
-  if (mentions.some((mention) => mention.term.strength === 'strong' && mention.start === start + 1)) return [];
+  const next = tokens[start + 1];
+  const isAdjective = next !== undefined && next.link === undefined && next.word.serviceType === undefined;
+  if (isAdjective && mentions.some((mention) => mention.start === start + 1)) return [];
   const concept = getConcept(getLexicon().concepts, 'languageLessons');
   const term = { concept, strength: 'strong', keys: [token.word.key], stems: [token.word.stem] } as const;
-  return [{ term, tokens: [token], start, end: start }];
+  return [{ term, tokens: [{ ...token, attachment: undefined }], start, end: start }];
 }
 
 /** "software" in "software developer" is part of a job's name, and says nothing about the type of service. */
-function listServiceTypes(tokens: readonly Token[], mentions: readonly Mention[]): ServiceType[] {
+function listServiceTypes(tokens: readonly Token[], mentions: readonly Mention[], kind: NeedKind): ServiceType[] {
   const namesJob = (token: Token): boolean =>
     mentions.some(
       ({ term, tokens: named }) => term.concept.kind === 'service' && named.length > 1 && named.includes(token),
@@ -55,7 +57,8 @@ function listServiceTypes(tokens: readonly Token[], mentions: readonly Mention[]
     tokens.flatMap((token) => {
       const { serviceType } = token.word;
       const isPurpose = token.attachment !== undefined && !token.isVerb;
-      return serviceType === undefined || isPurpose || namesJob(token) ? [] : [serviceType];
+      const namesPremises = kind === 'offer' && PREMISES_WORDS.includes(token.word.key);
+      return serviceType === undefined || isPurpose || namesPremises || namesJob(token) ? [] : [serviceType];
     }),
   );
 }
@@ -70,7 +73,7 @@ export function analyzeMeaning(words: readonly Word[], kind: NeedKind): Meaning 
   const subjectTokens = tokens.filter(({ word, attachment }) => word.isSubject && attachment === undefined);
   return {
     concepts: weighConcepts(mentions, tokens),
-    serviceTypes: listServiceTypes(tokens, mentions),
+    serviceTypes: listServiceTypes(tokens, mentions, kind),
     languages: listNames(tokens, 'language'),
     cities: listNames(tokens, 'city'),
     countries: listNames(tokens, 'country'),

@@ -6,9 +6,10 @@ import type { Token } from './tokens';
 export type Mention = { term: Term; tokens: readonly Token[]; start: number; end: number };
 
 const MAX_PAIR_DISTANCE = 3;
+const NO_TERMS: readonly Term[] = [];
 
 function findPhraseTerms(first: Token, second: Token | undefined): readonly Term[] {
-  return (second && getLexicon().phraseTerms.get(`${first.word.stem} ${second.word.stem}`)) ?? [];
+  return (second && getLexicon().phraseTerms.get(`${first.word.stem} ${second.word.stem}`)) ?? NO_TERMS;
 }
 
 function findPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
@@ -29,22 +30,31 @@ function hasPreposition({ link }: Token): boolean {
   return link === 'audience' || link === 'preposition';
 }
 
+/** The two words must belong together. In "sells software to companies", nobody sells a company. */
+function canFormPair(span: readonly Token[]): boolean {
+  const [first, ...rest] = span;
+  const last = span.at(-1);
+  if (!first || !last || first.word.isParticle || last.word.isParticle) return false;
+  if (first.clauseIndex !== last.clauseIndex) return false;
+  const prepositionIndex = rest.findLastIndex(hasPreposition);
+  if (prepositionIndex < 0) return true;
+  const hasSubject = first.word.isSubject || last.word.isSubject;
+  return hasSubject && !rest.slice(0, prepositionIndex).some(({ word }) => word.isSubject);
+}
+
 /** Two-word terms with words in between ("hire three developers") or reversed ("photographer for a wedding"). */
 function findLoosePairs(tokens: readonly Token[], first: Token, start: number): Mention[] {
   const mentions: Mention[] = [];
-  let hasSubjectBetween = false;
-  let hasPrepositionBetween = false;
-  for (let end = start + 1; end <= start + MAX_PAIR_DISTANCE && !first.word.isParticle; end += 1) {
-    const second = tokens[end];
-    if (second?.clauseIndex !== first.clauseIndex) break;
-    hasPrepositionBetween ||= hasPreposition(second);
-    if (hasSubjectBetween && hasPrepositionBetween) break;
-    const forwardTerms = end > start + 1 ? findPhraseTerms(first, second) : [];
-    const reversedTerms = hasSubjectBetween ? [] : findPhraseTerms(second, first);
-    for (const term of second.word.isParticle ? [] : forwardTerms.concat(reversedTerms)) {
-      if (term.stems.length === 2) mentions.push({ term, tokens: [first, second], start, end });
+  for (let end = start + 1; end <= start + MAX_PAIR_DISTANCE; end += 1) {
+    const last = tokens[end];
+    if (!last) break;
+    const forwardTerms = end > start + 1 ? findPhraseTerms(first, last) : NO_TERMS;
+    const reversedTerms = findPhraseTerms(last, first);
+    if (forwardTerms.length + reversedTerms.length === 0 || !canFormPair(tokens.slice(start, end + 1))) continue;
+    const hasSubjectBetween = tokens.slice(start + 1, end).some(({ word }) => word.isSubject);
+    for (const term of hasSubjectBetween ? forwardTerms : [...forwardTerms, ...reversedTerms]) {
+      if (term.stems.length === 2) mentions.push({ term, tokens: [first, last], start, end });
     }
-    hasSubjectBetween ||= second.word.isSubject;
   }
   return mentions;
 }

@@ -2,26 +2,28 @@
 // needs to know the language of each word.
 
 const MIN_STEM_LENGTH = 3;
+/** Words that share a shorter stem are too often unrelated: "cuts" and "cutter", "broker" and "broken". */
+const MIN_DERIVATION_STEM_LENGTH = 5;
 const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
   [/ph/g, 'f'],
   [/iz(?=e|ing|ation)/, 'is'],
   [/ies$/, 'y'],
-  [/(...[^s])s$/, '$1'],
-  [/^([^aeiou][aeiou][^aeious])s$/, '$1'],
-  [/(....(?:er|eur|ist|ent|ant|or|af|og|at|ekt))in(?:nen)?$/, '$1'],
+  [/erei(?:en)?$/, 'er'],
+  [/(...(?:er|eur|ist|ent|ant|or|ar|af|og|at|ekt))in(?:nen)?$/, '$1'],
   [/ier(?:t|te|ten|ter|tes)$/, 'ieren'],
   [/(...e[lr])n$/, '$1'],
 ];
-const SUFFIXES = ['ung', 'ing', 'er', 'en', 'ed', 'e', 'y'];
+const SUFFIXES = ['ung', 'ing', 'er', 'en', 'ed', 'e', 's'];
+const DERIVATIONAL_SUFFIX = /(?:er|erei|ing|ung)(?:s|n|en|in|innen)?$/;
 /** A stem such as "bak" that has lost its silent e. */
 const SHORT_SYLLABLE = /^[^aeiou][aeiou][^aeiouwxy]$/;
 
 function removeSuffixes(word: string): string {
   const suffix = SUFFIXES.find((candidate) => word.endsWith(candidate));
-  if (suffix === undefined || word.length - suffix.length < MIN_STEM_LENGTH) return word;
+  if (suffix === undefined || word.endsWith('ss') || word.length - suffix.length < MIN_STEM_LENGTH) return word;
   const stem = word.slice(0, -suffix.length);
   if (stem.length > MIN_STEM_LENGTH) return removeSuffixes(stem);
-  return SHORT_SYLLABLE.test(stem) ? `${stem}e` : stem;
+  return suffix !== 's' && SHORT_SYLLABLE.test(stem) ? `${stem}e` : stem;
 }
 
 /** @param key A word as `getNameKey` returns it. */
@@ -30,4 +32,16 @@ export function stemWord(key: string): string {
   for (const [pattern, replacement] of SPELLING_VARIANTS) word = word.replace(pattern, replacement);
   const stem = removeSuffixes(word);
   return stem.length > MIN_STEM_LENGTH && stem.at(-1) === stem.at(-2) ? stem.slice(0, -1) : stem;
+}
+
+/**
+ * How surely the word `key` means the listed word `baseKey`, given that both have the stem `stem`.
+ * "gardener" surely means "garden", while "control" only possibly means "controller".
+ */
+export function compareWordForms(key: string, baseKey: string, stem: string): 'sure' | 'possible' | 'unrelated' {
+  const isDerived = DERIVATIONAL_SUFFIX.test(key);
+  const isParticiple = key.endsWith('ing') && !key.endsWith('ering');
+  if (isDerived === DERIVATIONAL_SUFFIX.test(baseKey) || isParticiple) return 'sure';
+  if (stem.length < MIN_DERIVATION_STEM_LENGTH) return 'unrelated';
+  return isDerived ? 'sure' : 'possible';
 }

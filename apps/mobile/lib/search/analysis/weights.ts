@@ -1,5 +1,6 @@
 import { getOrCreate } from '../collections';
 import type { Concept } from '../taxonomy/types';
+import { isAudience, isContextOf, isJob, isSpecialityOf, isStrong } from './context';
 import type { Mention } from './mentions';
 import type { Token } from './tokens';
 
@@ -14,70 +15,35 @@ export type WeightedConcept = {
 
 export const WEIGHT = { primary: 1, problem: 0.9, weak: 0.83, secondary: 0.75, context: 0.5 };
 const EVIDENCE = { strong: 1, problem: 0.6, weak: 0.4 };
+const PHRASE_EVIDENCE = 0.4;
 /** Comparing mentions pairwise is quadratic, and a sentence states its subject long before this many. */
 const MAX_MENTION_COUNT = 40;
-
-function isJob({ term: { concept } }: Mention): boolean {
-  return concept.kind === 'service' || concept.kind === 'skill';
-}
-
-function isStrong({ term }: Mention): boolean {
-  return term.strength === 'strong';
-}
-
-function isSpecialityOf(mention: Mention, other: Mention): boolean {
-  return mention.term.concept.ancestors.includes(other.term.concept);
-}
-
-/** "wedding" modifies "planner". A verb takes an object instead: "translates contracts". */
-function isModifierOf(mention: Mention, head: Mention): boolean {
-  const headToken = head.tokens[0];
-  return head.start === mention.end + 1 && headToken?.link === undefined && !mention.tokens[0]?.isVerb;
-}
-
-/** Whether `other` is the subject of the sentence, and `mention` only says for whom, where or on what. */
-function isContextOf(mention: Mention, other: Mention): boolean {
-  const [token] = mention.tokens;
-  const [otherToken] = other.tokens;
-  if (!token || !otherToken || other.term.concept === mention.term.concept || !isStrong(other)) return false;
-  if (token.isRequested !== otherToken.isRequested) return otherToken.isRequested && isJob(other);
-  if (token.attachment && !otherToken.attachment && other.start < mention.start) {
-    return isJob(other) || !isJob(mention) || token.attachment === 'audience';
-  }
-  if (mention.term.concept.kind === 'industry' && other.term.concept.kind !== 'industry') return true;
-  if (token.clauseIndex !== otherToken.clauseIndex || (otherToken.attachment && !token.attachment)) return false;
-  if (isJob(mention) !== isJob(other)) return isJob(other);
-  return isModifierOf(mention, other) || (other.end < mention.start && !isModifierOf(other, mention));
-}
-
-/** "sells probes to vineyards" is not about vineyards, even if probes are outside the taxonomy. */
-function isAudience(mention: Mention): boolean {
-  const [token] = mention.tokens;
-  return token?.attachment === 'audience' && !token.isVerb && (!isJob(mention) || !isStrong(mention));
-}
 
 function sumEvidence(concept: Concept, mentions: readonly Mention[]): number {
   return mentions
     .filter((mention) => mention.term.concept === concept)
-    .reduce((sum, { term }) => sum + EVIDENCE[term.strength] * term.stems.length, 0);
+    .reduce((sum, { term }) => sum + EVIDENCE[term.strength] + (term.stems.length > 1 ? PHRASE_EVIDENCE : 0), 0);
 }
 
-/** An ambiguous word or a symptom counts only for the concept with the most evidence, and only if no job is named. */
+/** An ambiguous word or a symptom counts only for the concept with the most evidence. */
 function weighHint(hint: Mention, mentions: readonly Mention[], primaries: readonly Mention[]): number {
-  const isProblem = hint.term.strength === 'problem';
-  const rivals = primaries.filter(({ term }) => term.concept.kind !== 'industry');
-  if (rivals.some((rival) => isJob(rival) || !isProblem)) return WEIGHT.context;
   const hints = mentions.filter((mention) => !isStrong(mention));
   const evidence = sumEvidence(hint.term.concept, hints);
   if (hints.some(({ term }) => sumEvidence(term.concept, hints) > evidence)) return WEIGHT.context;
-  if (!isProblem && isAudience(hint)) return WEIGHT.context;
+  const rivals = primaries.filter(({ term }) => term.concept.kind !== 'industry');
+  const isOutranked = (rival: Mention): boolean =>
+    evidence < EVIDENCE.strong || (isJob(rival) && rival.tokens.some((token) => token.isRequested));
+  if (rivals.some(isOutranked) || (evidence <= EVIDENCE.weak && isAudience(hint))) return WEIGHT.context;
   return evidence > EVIDENCE.weak ? WEIGHT.problem : WEIGHT.weak;
 }
 
+/** The subject word that modifies a noun ("maritime lawyer") or is the object of a verb ("photographs racehorses"). */
 function findQualifier(mention: Mention, tokens: readonly Token[]): string | undefined {
-  const previous = tokens[mention.start - 1];
-  const isQualified = previous?.word.isSubject && !previous.isVerb && mention.tokens[0]?.link === undefined;
-  return isQualified && previous.word.nameType === undefined ? previous.word.stem : undefined;
+  const isVerb = mention.tokens[0]?.isVerb;
+  const neighbor = tokens[isVerb ? mention.end + 1 : mention.start - 1];
+  const link = isVerb ? neighbor?.link : mention.tokens[0]?.link;
+  const isQualifier = neighbor?.word.isSubject && !neighbor.isVerb && !neighbor.word.nameType && link === undefined;
+  return isQualifier ? neighbor.word.stem : undefined;
 }
 
 /** Weighs each concept of a sentence by how likely it is the subject, heaviest first. */

@@ -5,7 +5,7 @@ import type { FunctionWordClass } from '../wordLists/functionWords';
 import type { ServiceType } from '../wordLists/serviceTypes';
 import { splitCompound } from './compounds';
 import { getWordKey, splitText } from './splitting';
-import { stemWord } from './stemming';
+import { compareWordForms, stemWord } from './stemming';
 
 /** What a word means regardless of its sentence. */
 export type Word = {
@@ -25,6 +25,7 @@ export type Word = {
 
 const MAX_CACHE_SIZE = 100_000;
 const MAX_INFLECTION_LENGTH = 2;
+const GERMAN_ENDING = /^(.{4,}?)(t|in|innen)$/;
 const wordsByText = new Map<string, Word>();
 
 function countCommonLetters(first: string, second: string): number {
@@ -47,17 +48,34 @@ function isInflectionOf(key: string, { keys: [termKey = ''] }: Term): boolean {
 }
 
 function findWordTerms(lexicon: Lexicon, key: string, stem: string, isGeneric: boolean): Term[] {
-  const terms = findNearestTerms(lexicon.wordTerms.get(stem) ?? [], key);
-  // "market" shares its stem with "marketing", but is a word of its own.
-  return isGeneric ? terms.filter((term) => isInflectionOf(key, term)) : terms;
+  return findNearestTerms(lexicon.wordTerms.get(stem) ?? [], key).flatMap((term) => {
+    // "market" shares its stem with "marketing", but is a word of its own.
+    if (isGeneric) return isInflectionOf(key, term) ? term : [];
+    const certainty = compareWordForms(key, term.keys[0] ?? '', stem);
+    if (certainty === 'unrelated') return [];
+    return certainty === 'possible' && term.strength === 'strong' ? { ...term, strength: 'weak' } : term;
+  });
 }
 
-/** Reads an unknown word that ends in -t as a German verb, if the taxonomy has its infinitive. */
+function findServiceType(lexicon: Lexicon, key: string, stem: string): ServiceType | undefined {
+  const entries = lexicon.serviceWordsByStem.get(stem);
+  return entries?.find((entry) => compareWordForms(key, entry.key, stem) === 'sure')?.serviceType;
+}
+
+/** A term of an object can state a service type in its last part: "Schwimmkurs", "Weinhändler". */
+function findHeadServiceType(lexicon: Lexicon, key: string, terms: readonly Term[]): ServiceType | undefined {
+  const head = terms.some(({ concept }) => concept.kind === 'object') ? splitCompound(lexicon, key)[1] : undefined;
+  return head === undefined ? undefined : findServiceType(lexicon, head, stemWord(head));
+}
+
+/** Reads an unknown word as a German verb in -t or a feminine noun in -in, if the taxonomy has its base form. */
 function findStem(lexicon: Lexicon, key: string): string {
   const stem = stemWord(key);
-  if (!key.endsWith('t') || lexicon.termStems.has(stem) || lexicon.genericStems.has(stem)) return stem;
-  const root = key.slice(0, -1);
-  return lexicon.stemsByKey.get(`${root}en`) ?? lexicon.stemsByKey.get(`${root}n`) ?? stem;
+  if (lexicon.termStems.has(stem) || lexicon.genericStems.has(stem)) return stem;
+  const [, root, ending] = GERMAN_ENDING.exec(key) ?? [];
+  if (root === undefined) return stem;
+  const baseKeys = ending === 't' ? [`${root}en`, `${root}n`] : [root, `${root}e`];
+  return baseKeys.map((baseKey) => lexicon.stemsByKey.get(baseKey)).find((baseStem) => baseStem !== undefined) ?? stem;
 }
 
 function findName(lexicon: Lexicon, key: string): { type: Word['nameType']; stem: string } | undefined {
@@ -75,7 +93,7 @@ function createWord(key: string): Word {
   const isParticle = lexicon.particles.has(key);
   const name = findName(lexicon, key);
   const stem = name?.stem ?? findStem(lexicon, key);
-  const serviceType = lexicon.serviceTypesByStem.get(stem);
+  const serviceType = findServiceType(lexicon, key, stem);
   const isGeneric = isParticle || serviceType !== undefined || lexicon.genericStems.has(stem) || /^\d/.test(key);
   const terms = functionClass || name ? [] : findWordTerms(lexicon, key, stem, isGeneric);
   const isKnown = functionClass !== undefined || name !== undefined || isGeneric || lexicon.termStems.has(stem);
@@ -87,7 +105,7 @@ function createWord(key: string): Word {
     isParticle,
     isSubject: !functionClass && !isPlace && (!isGeneric || terms.some((term) => term.strength === 'strong')),
     nameType: name?.type,
-    serviceType,
+    serviceType: serviceType ?? findHeadServiceType(lexicon, key, terms),
     terms,
     parts: isKnown ? [] : splitCompound(lexicon, key).map(analyzeWord).flatMap(listParts),
   };

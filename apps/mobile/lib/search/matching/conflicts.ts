@@ -9,7 +9,15 @@ const BRIDGE_LANGUAGES = ['english', 'german'];
 /** Types that turn a service into another one: a photography course is no photographer. */
 const DIVERTING_SERVICE_TYPES: readonly ServiceType[] = ['teaching', 'software'];
 /** Types that an offer of an object has to state. Someone who "has horses" is no riding teacher. */
-const EXPLICIT_SERVICE_TYPES: readonly ServiceType[] = ['teaching', 'repair', 'transport', 'inspection', 'storage'];
+const EXPLICIT_SERVICE_TYPES: readonly ServiceType[] = [
+  'teaching',
+  'companionship',
+  'transport',
+  'inspection',
+  'storage',
+];
+
+const MIN_BROAD_SPECIALITY_COUNT = 4;
 
 function areDisjoint(first: readonly string[], second: readonly string[]): boolean {
   return first.length > 0 && second.length > 0 && !hasCommonItem(first, second);
@@ -52,12 +60,14 @@ export function hasServiceConflict(seek: Meaning, offer: Meaning, concept?: Conc
   return seekTypes.length > 0;
 }
 
-/** A broad concept stands for its specialities only while no other speciality narrows it. */
+function isNarrowed({ concept, qualifier }: WeightedConcept): boolean {
+  return concept.specialityCount >= MIN_BROAD_SPECIALITY_COUNT && qualifier !== undefined;
+}
+
+/** A broad concept stands for its specialities only while no other speciality narrows it: "sports lawyer". */
 export function hasSpecialityConflict(seek: WeightedConcept, offer: WeightedConcept): boolean {
-  if (seek.concept === offer.concept) {
-    const areBothQualified = seek.qualifier !== undefined && offer.qualifier !== undefined;
-    return seek.concept.hasSpecialities && areBothQualified && seek.qualifier !== offer.qualifier;
-  }
-  if (offer.concept.ancestors.includes(seek.concept)) return seek.qualifier !== undefined;
-  return seek.concept.ancestors.includes(offer.concept) && offer.qualifier !== undefined;
+  if (seek.concept === offer.concept)
+    return isNarrowed(seek) && isNarrowed(offer) && seek.qualifier !== offer.qualifier;
+  if (offer.concept.ancestors.includes(seek.concept)) return isNarrowed(seek);
+  return seek.concept.ancestors.includes(offer.concept) && isNarrowed(offer);
 }

@@ -42,7 +42,11 @@ export function createWordTest(wordIndex: WordIndex, word: Word, needKind: NeedK
 function createLookup({ records, wordIndex }: Indexes, word: Word, needKind: NeedKind): WordLookup {
   const count = countPostings(wordIndex, word);
   const idf = Math.log(2 + records.size / Math.max(1, count));
-  const isSpecific = word.isSubject || word.nameType !== undefined || wordIndex.getPostings('name', word).size > 0;
+  const isSpecific =
+    word.isSubject ||
+    word.serviceType !== undefined ||
+    word.nameType !== undefined ||
+    wordIndex.getPostings('name', word).size > 0;
   return {
     weight: idf * (isSpecific ? 1 : GENERIC_WORD_WEIGHT) * (count > 0 ? 1 : ABSENT_WORD_WEIGHT),
     postings: SEARCHED_FIELDS[needKind].map((field) => wordIndex.getPostings(field, word)),

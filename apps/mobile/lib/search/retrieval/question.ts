@@ -35,7 +35,8 @@ function isUnknown(wordIndex: WordIndex, word: Word): boolean {
   return (
     word.isSubject &&
     !word.nameType &&
-    !getLexicon().termStems.has(word.stem) &&
+    word.terms.length === 0 &&
+    !getLexicon().stemsByKey.has(word.key) &&
     countPostings(wordIndex, word) === 0 &&
     (word.parts.length === 0 || word.parts.some((part) => isUnknown(wordIndex, part)))
   );
@@ -93,7 +94,7 @@ export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, nee
     needKind,
     meaning,
     termMeanings: searchTerms.map((term) => ({ ...analyzeText(term, 'seek'), languages: meaning.languages })),
-    words: listLookupWords(wordIndex, words).filter((word) => word !== place),
+    words: listLookupWords(wordIndex, words).filter((word) => word !== place && !recollectionWords.has(word.key)),
     termWords: listLookupWords(wordIndex, searchTerms.flatMap(analyzeWords).slice(0, MAX_WORD_COUNT)),
     place,
     placeField: isAboutFamily ? 'familyLocation' : 'homeCity',

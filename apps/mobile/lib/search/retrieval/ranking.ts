@@ -1,4 +1,5 @@
 import { findMainConcept } from '../analysis/meaning';
+import { WEIGHT } from '../analysis/weights';
 import type { Indexes } from '../contactRecords';
 import type { IndexedNeed } from '../matching/needIndex';
 import { MATCH_THRESHOLD } from '../matching/scoring';
@@ -12,7 +13,8 @@ const MIN_ANSWER_COVERAGE = 0.58;
 const MIN_CONCEPT_SCORE = 0.35;
 const MAX_CONTACT_COUNT = 60;
 const SEARCH_TERM_WEIGHT = 0.9;
-const ROLE_WEIGHT = 0.95;
+/** A role counts less once the contact's offers say what exactly they do. */
+const SUPERSEDED_ROLE_WEIGHT = 0.9;
 /** The share of the score that the weaker of the two signals contributes. */
 const SECOND_SIGNAL_SHARE = 0.25;
 /** Keeps a contact among the candidates, but below `ANSWER_THRESHOLD`. */
@@ -33,7 +35,7 @@ function combineSignals(first: number, second: number): number {
 }
 
 function matchConcepts(
-  { needIndex }: Indexes,
+  { needIndex, records }: Indexes,
   question: Question,
   isEligible: (contactId: string) => boolean,
 ): Map<string, RankedContact> {
@@ -49,7 +51,8 @@ function matchConcepts(
     });
     for (const { need, score: needScore } of found) {
       const { contactId } = need;
-      const score = needScore * (isTerm ? SEARCH_TERM_WEIGHT : 1) * (need.needId === null ? ROLE_WEIGHT : 1);
+      const isSuperseded = need.needId === null && records.get(contactId)?.needs.some(({ kind }) => kind === 'offer');
+      const score = needScore * (isTerm ? SEARCH_TERM_WEIGHT : 1) * (isSuperseded ? SUPERSEDED_ROLE_WEIGHT : 1);
       if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { contactId, score, need });
     }
   }
@@ -79,7 +82,8 @@ function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: st
 
 /** "I'm in Lisbon for a conference, who could I have coffee with?" asks for a place and nothing else. */
 function asksForService({ meaning, needKind }: Question): boolean {
-  const kind = findMainConcept(meaning)?.concept.kind;
+  const mainConcept = findMainConcept(meaning);
+  const kind = mainConcept?.weight === WEIGHT.primary ? mainConcept.concept.kind : undefined;
   return kind === 'service' || kind === 'skill' || meaning.serviceTypes.length > 0 || needKind === 'seek';
 }
 

@@ -27,6 +27,11 @@ export type WordIndex = {
 
 const NO_POSTINGS: Postings = new Map();
 
+/** These fields hold names of people and companies, which are no compounds and have no function words. */
+export function isProperNameField(field: Field): boolean {
+  return field === 'name' || field === 'profile';
+}
+
 /** Names are not stemmed, since Martin is no form of Marten. */
 function getTerm(field: Field, word: Word): string {
   return field === 'name' ? word.key : word.stem;
@@ -46,7 +51,7 @@ export function createWordIndex(): WordIndex {
       if (count > 0) postings.set(contactId, count);
       else postings.delete(contactId);
       if (postings.size === 0) terms.delete(term);
-      if (word.parts.length > 0 && field !== 'name') update(contactId, field, word.parts, change);
+      if (word.parts.length > 0 && !isProperNameField(field)) update(contactId, field, word.parts, change);
     }
   }
 

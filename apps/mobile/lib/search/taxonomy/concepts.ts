@@ -16,7 +16,7 @@ export function createConcept(id: string, { en, de, kind, isLocal }: ConceptDefi
     kind: kind ?? 'service',
     isLocal: isLocal ?? false,
     ancestors: [],
-    hasSpecialities: false,
+    specialityCount: 0,
     relations: new Map(),
   };
 }
@@ -45,7 +45,7 @@ export function linkConcept(concepts: ReadonlyMap<string, Concept>, id: string, 
   if (definition.parent === undefined) return;
 
   const parent = getConcept(concepts, definition.parent);
-  parent.hasSpecialities = true;
+  parent.specialityCount += 1;
   concept.ancestors = [parent, ...parent.ancestors];
   for (const other of parent.relations.keys()) {
     if (other.ancestors[0] === parent) relateConcepts(concept, other, RELATION.sibling);

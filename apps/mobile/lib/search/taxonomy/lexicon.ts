@@ -33,7 +33,7 @@ function addTerm(lexicon: Lexicon, concept: Concept, strength: TermStrength, tex
 
 function addTerms(lexicon: Lexicon, concept: Concept, definition: ConceptDefinition): void {
   const { en, de, terms, problemTerms, weakTerms } = definition;
-  for (const text of [en, de, ...terms.split(',')]) addTerm(lexicon, concept, 'strong', text);
+  for (const text of [en, de, ...(terms?.split(',') ?? [])]) addTerm(lexicon, concept, 'strong', text);
   for (const text of problemTerms?.split(',') ?? []) addTerm(lexicon, concept, 'problem', text);
   for (const text of weakTerms?.split(',') ?? []) addTerm(lexicon, concept, 'weak', text);
 }

@@ -23,7 +23,7 @@ export type ConceptDefinition = {
   equivalents?: readonly string[];
   /** Ids of concepts that make a candidate for a question, but no intro. */
   related?: readonly string[];
-  terms: string;
+  terms?: string;
   /** Ambiguous words, which count only when the sentence names nothing clearer. */
   weakTerms?: string;
   /** How people describe the problem. Read only in seeks and questions. */
@@ -39,7 +39,7 @@ export type Concept = {
   isLocal: boolean;
   /** Nearest first. */
   ancestors: Concept[];
-  hasSpecialities: boolean;
+  specialityCount: number;
   /** How well an offer of the key concept serves a seek of this concept, from 0 to 1. */
   relations: Map<Concept, number>;
 };

@@ -20,7 +20,7 @@ export const FUNCTION_WORDS = {
     just still yet already really quite now currently anyone anybody someone somebody something anything everything
     everyone one please himself herself myself themselves ourselves only even ever again much many more most
     der die das den dem des ein eine einen einem einer eines ich mir mich mein meine meinen meinem meiner meines wir
-    uns unser unsere unseren unserem unserer unseres du er sie es ihm ihn ihr ihre ihren ihrem ihrer ihres ihnen sein
+    uns unser unsere unseren unserem unserer unseres er sie es ihm ihn ihr ihre ihren ihrem ihrer ihres ihnen sein
     seine seinen seinem seiner seines sich wer wen wem wessen welche welcher welchen welches wo wie ist sind war waren
     bin hat habe hab haben hatte hätte kann können könnte muss müssen soll sollte wird werden würde wurde auch noch
     schon nur sehr mal gerade jetzt gern gerne bitte jemand jemanden jemandem etwas als dass zu dafür damit dabei
@@ -46,8 +46,8 @@ export const GENERIC_WORDS = `help advice advise advisor adviser consult consult
   quick quickly fast soon asap finally badly mainly mostly especially including include several few lot other another
   second next last early late long short full part happy able available free open interested ideally possible
   client customer project thing stuff way kind type area field side name named network market industry sector world
-  solution option idea tip process general private custom bespoke independent regular occasional
-  two three four five six seven eight nine ten twenty hundred time day week weekend month year quarter hour today
+  line solution option idea tip process general private custom bespoke independent regular occasional
+  two three four five six seven eight nine ten twelve twenty thirty forty fifty sixty eighty hundred time day week weekend month year quarter hour today
   tomorrow yesterday morning evening night spring summer autumn winter monday tuesday wednesday thursday friday
   saturday sunday january february march april june july august september october november december
   son daughter wife husband mother father mum mom dad parent sister brother kid child children adult beginner family
@@ -66,7 +66,7 @@ export const GENERIC_WORDS = `help advice advise advisor adviser consult consult
   kinder erwachsene anfänger familie`;
 
 /** Mark a question that describes a remembered person instead of a need. */
-export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember name
+export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember
   kennengelernt getroffen traf hieß typ dame`;
 
 /** Mark a question about where a contact's family is. */

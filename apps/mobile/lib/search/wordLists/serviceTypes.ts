@@ -2,7 +2,7 @@ export type ServiceType = keyof typeof SERVICE_TYPE_WORDS;
 
 /** What is done with a subject. A piano teacher, a piano tuner and a piano dealer are not interchangeable. */
 export const SERVICE_TYPE_WORDS = {
-  teaching: `teach teacher taught tutor lesson class course workshop seminar instructor learn training trainer coach
+  teaching: `teach teacher taught tutor lesson class course workshop seminar instructor learn trains training trainer coach
     bootcamp school tuition masterclass improve brush unterricht unterrichtet lehrer lehrt lernen beibringen beibringt
     bringt kurs schulung schult schule nachhilfe stunden ausbilder verbessern auffrischen`,
   repair: `repair fix mend restore restoration restorer refurbish tune tuner overhaul maintain maintenance servicing
@@ -15,13 +15,16 @@ export const SERVICE_TYPE_WORDS = {
   rental: `rent rental lend borrow lease charter sublet mieten miete vermieten vermietet vermietung leihen ausleihen
     verleihen verleiht verleih chartern`,
   installation: `install installer installation fitter mount installieren einbauen einbau montieren montage monteur`,
-  companionship: `partner buddy companion mate opponent teammate mitspieler mitstreiter gruppe`,
+  companionship: `partner buddy companion mate opponent teammate play spielen spielt mitspieler mitstreiter gruppe`,
   transport: `transport deliver delivery haul move mover moved transportieren überführt überführung`,
   inspection: `inspect inspection inspector appraise appraisal appraiser valuation valued valuer authenticate
     gutachten gutachter begutachtet prüft prüfer schätzen schätzt sachverständiger`,
   storage: `store storage boarding mooring berth lagern einlagern stellplatz liegeplatz`,
   software: `software tool app platform saas plattform`,
 };
+
+/** In an offer, these singular forms name where somebody works: "has a metal workshop". */
+export const PREMISES_WORDS: readonly string[] = ['workshop', 'store'];
 
 /** Types that one provider usually offers together. */
 export const COMPATIBLE_SERVICE_TYPES: readonly (readonly ServiceType[])[] = [['supply', 'installation']];

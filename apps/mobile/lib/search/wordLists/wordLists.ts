@@ -1,5 +1,6 @@
 import { getWordKey } from '../analysis/splitting';
 import { stemWord } from '../analysis/stemming';
+import { getOrCreate } from '../collections';
 import {
   FAMILY_WORDS,
   FUNCTION_WORDS,
@@ -17,7 +18,7 @@ export type WordLists = {
   recollectionWords: Set<string>;
   familyWords: Set<string>;
   genericStems: Set<string>;
-  serviceTypesByStem: Map<string, ServiceType>;
+  serviceWordsByStem: Map<string, { key: string; serviceType: ServiceType }[]>;
   /** The first name of each entry, by the key of each of its names. */
   cities: Map<string, string>;
   countries: Map<string, string>;
@@ -46,7 +47,10 @@ function parseAliases(list: string): Map<string, string> {
 export function* compileWordLists(): Generator<void, WordLists> {
   const genericStems = new Set(parseKeys(GENERIC_WORDS).map(stemWord));
   yield;
-  const serviceTypesByStem = new Map(parseClasses(SERVICE_TYPE_WORDS).map(([key, type]) => [stemWord(key), type]));
+  const serviceWordsByStem: WordLists['serviceWordsByStem'] = new Map();
+  for (const [key, serviceType] of parseClasses(SERVICE_TYPE_WORDS)) {
+    getOrCreate(serviceWordsByStem, stemWord(key), () => []).push({ key, serviceType });
+  }
   yield;
   return {
     functionWords: new Map(parseClasses(FUNCTION_WORDS).reverse()),
@@ -54,7 +58,7 @@ export function* compileWordLists(): Generator<void, WordLists> {
     recollectionWords: new Set(parseKeys(RECOLLECTION_WORDS)),
     familyWords: new Set(parseKeys(FAMILY_WORDS)),
     genericStems,
-    serviceTypesByStem,
+    serviceWordsByStem,
     cities: parseAliases(CITIES),
     countries: parseAliases(COUNTRIES),
     languages: parseAliases(LANGUAGES),
