@@ -20,3 +20,8 @@ export function resolveLocale(preference: LocalePreference): Locale {
 export function useLocale(): Locale {
   return findSupportedLocale([useTranslation('common', { i18n }).i18n.language]);
 }
+
+/** The country in the phone's settings, such as "DE". It decides how a national phone number is read. */
+export function getRegionCode(): string | null {
+  return getLocales()[0].regionCode;
+}

@@ -1,0 +1,24 @@
+import { getNameKey } from '@/lib/search/folding';
+
+const TITLES = new Set(['dr', 'prof', 'mr', 'mrs', 'ms', 'herr', 'frau']);
+
+/** The folded words of a name in alphabetical order, so that "Kraus, Lena" equals "Dr. Lena Kraus". */
+export function listNameWords(name: string): string[] {
+  const key = getNameKey(name);
+  const words = key.replace(/['’]/g, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const nameWords = words.filter((word) => !TITLES.has(word));
+  if (nameWords.length > 0) return nameWords.sort();
+  return key === '' ? [] : [key];
+}
+
+const nameWordsByContact = new WeakMap<object, string[]>();
+
+export function getCachedNameWords(contact: { name: string }): string[] {
+  const words = nameWordsByContact.get(contact) ?? listNameWords(contact.name);
+  nameWordsByContact.set(contact, words);
+  return words;
+}
+
+export function includesAllWords(nameWords: string[], words: string[]): boolean {
+  return words.every((word) => nameWords.includes(word));
+}
