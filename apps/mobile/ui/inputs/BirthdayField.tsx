@@ -1,6 +1,6 @@
 import Cake from 'lucide-react-native/icons/cake';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -16,9 +16,11 @@ import { ThemedDatePicker } from './ThemedDatePicker';
 interface BirthdayFieldProps {
   value: BirthdayParts | null;
   onChange(value: BirthdayParts | null): void;
+  /** Drawn below the date. */
+  caption?: ReactNode;
 }
 
-export function BirthdayField({ value, onChange }: BirthdayFieldProps): ReactElement {
+export function BirthdayField({ value, onChange, caption }: BirthdayFieldProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -60,6 +62,7 @@ export function BirthdayField({ value, onChange }: BirthdayFieldProps): ReactEle
             value && <RoundButton variant="plain" icon={X} label={t('birthday.remove')} onPress={removeBirthday} />
           }
         />
+        {caption}
         {isPickerOpen && (
           <ThemedDatePicker value={pickerDate} onSelect={selectDate} onClose={() => setIsPickerOpen(false)} />
         )}

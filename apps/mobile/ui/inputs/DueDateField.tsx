@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useDevice } from '@/lib/device/DeviceContext';
+import { convertToDueTimestamp } from '@/lib/dueDates';
 import { formatDay } from '@/lib/i18n/dates';
 import { useLocale } from '@/lib/i18n/locale';
 import { ChipGroup, ChoiceChip } from '@/ui/controls/ChoiceChip';
@@ -13,7 +14,6 @@ import { ChipGroup, ChoiceChip } from '@/ui/controls/ChoiceChip';
 import { FieldLabel } from './FieldLabel';
 import { ThemedDatePicker } from './ThemedDatePicker';
 
-const DUE_HOUR = 9;
 const PRESETS = [
   { labelKey: 'date.today', dayOffset: 0 },
   { labelKey: 'date.tomorrow', dayOffset: 1 },
@@ -25,10 +25,6 @@ interface DueDateFieldProps {
   /** An ISO timestamp. A chosen day is reported as 09:00 in the phone's time zone. */
   value: string | null;
   onChange(value: string | null): void;
-}
-
-function convertToDueTimestamp(day: Date): string {
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), DUE_HOUR).toISOString();
 }
 
 export function DueDateField({ label, value, onChange }: DueDateFieldProps): ReactElement {

@@ -48,6 +48,12 @@ export function useOverlayLayer(isPresented: boolean): string {
   return layerId;
 }
 
+/** Whether any sheet, viewer or prompt is presented. */
+export function useIsOverlayOpen(): boolean {
+  const stack = useContext(LayerStackContext);
+  return stack === null || stack.layerIds.length > 1 || stack.prompt !== null;
+}
+
 export function LayerOutlet({ layerId }: { layerId: string }): ReactElement | null {
   const stack = useContext(LayerStackContext);
   if (stack?.layerIds.at(-1) !== layerId) return null;

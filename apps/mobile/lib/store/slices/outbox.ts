@@ -12,6 +12,8 @@ export interface Draft {
   origin: 'capture' | 'rejectedChange';
   /** The contact that the text is known to be about. */
   contactId: string | null;
+  /** The user closed its Confirm sheet, which therefore does not open again by itself. */
+  isPostponed?: boolean;
 }
 
 /** All data that the server does not have. It is one stored value, so that each action is written atomically. */
