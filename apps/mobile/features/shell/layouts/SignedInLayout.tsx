@@ -1,11 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useIntroMatching } from '@/features/intros/hooks/useIntroMatching';
+
 import { useStackOptions } from '../hooks/useStackOptions';
 
 /** A link or reminder that opens a screen on a cold start still has the tabs to go back to. */
 export const signedInRouteSettings = { anchor: '(tabs)' };
 
 export function SignedInLayout(): ReactElement {
+  useIntroMatching();
+
   return <Stack screenOptions={useStackOptions()} />;
 }

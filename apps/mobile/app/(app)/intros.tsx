@@ -1,0 +1,1 @@
+export { IntrosScreen as default } from '@/features/intros/screens/IntrosScreen';
