@@ -3,7 +3,7 @@ import type { Birthday } from '@/lib/api/types';
 export type AddressBookAccess = 'granted' | 'limited' | 'denied';
 
 export interface AddressBookEntry {
-  /** Local to this device. */
+  /** Unique to this installation, so it serves as `deviceContactId` unchanged. */
   id: string;
   /** Never empty: an entry without a person's name takes its company, email or phone. */
   name: string;

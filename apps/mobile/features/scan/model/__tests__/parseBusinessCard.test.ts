@@ -153,6 +153,12 @@ it('leaves oversized input unassigned', () => {
   expect(parseBusinessCard(lines, 'DE').unassignedLines).toHaveLength(1000);
 });
 
+it('reads a card whose lines hold thousands of separators', () => {
+  const separatorLines = Array.from({ length: 50 }, () => 'Ab|'.repeat(60));
+
+  expect(parseLines(['Ida Brandt', 'Owner', ...separatorLines]).name).toBe('Ida Brandt');
+});
+
 it('returns trimmed, non-empty values for arbitrary lines', () => {
   const token = constantFrom(
     'Ida',

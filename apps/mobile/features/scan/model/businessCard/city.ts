@@ -54,6 +54,7 @@ function removeTrailingRegion(text: string): string {
 
 /** "12 High Street London" has no comma before its city. */
 function removeLeadingStreet(text: string): string {
+  if (/^P\.? ?O\.? Box \d+ /i.test(text)) return text.replace(/^\D+\d+ /, '');
   const words = text.split(' ');
   const streetIndex = words.findLastIndex((word) => hasStreetWord(`1 ${word}`) || /\d/.test(word));
   return /\d/.test(text) && words.some((word) => hasStreetWord(`1 ${word}`))

@@ -20,6 +20,7 @@ function repairEmails(text: string): string {
   if (!textWithAtSign.includes('@')) return text;
   return textWithAtSign
     .replace(/^(?:e-?mail|mail|e)(?: ?:|\.? ) ?(?!@)/i, '')
+    .replace(/(?<=@[\p{L}\d]+) ?- ?(?=[\p{L}\d-]+\.\p{L})/gu, '-')
     .replace(/ ?@ ?(?=[\p{L}\d-]+(?: ?\.|,\p{L}))/gu, '@')
     .replace(/(@[\p{L}\d-]+)(?: ?\. ?|,)(?=\p{L}{2})/gu, '$1.')
     .replace(/(\.(?:co|com|ac|org)) ?\. ?(?=[a-z]{2}\b)/g, '$1.')
@@ -41,7 +42,7 @@ export function removeOnlineAddresses(text: string): string {
   return repairEmails(text)
     .replace(EMAIL_PATTERN, '|')
     .replace(WEBSITE_PATTERN, '|')
-    .replace(/(?:WWW\.|@)\S+/gi, '|');
+    .replace(/(?:www\.|@)\S+|\S+\.\w+\/\S+/gi, '|');
 }
 
 function getDomainName(address: string): string {

@@ -20,6 +20,8 @@ export interface SegmentField extends CardField {
 const PRONOUNS = /\(?\b(?:she|he|they|sie|er) ?\/ ?(?:her|him|them|ihr|ihm)s?\b\)?/gi;
 const OWNER_PREFIX =
   /^(Inh\.|Inhaberin|Inhaber|Geschäftsführerin|Geschäftsführer|Proprietor|Owner):? (?=\p{Lu}\S+ \p{Lu})/u;
+/** Segments are compared in pairs, so their count is bounded. */
+const MAX_SEGMENT_COUNT = 40;
 const MAX_HEIGHT_DIFFERENCE = 0.12;
 
 /** Separates "Ida Brandt, CEO" and "CEO at Kumo Labs", but not "Director, Customer Success". */
@@ -66,7 +68,7 @@ function getMedianHeight(lines: CardLine[]): number | undefined {
 
 export function listSegments(lines: CardLine[], city: CardField | null): Segment[] {
   const medianHeight = getMedianHeight(lines);
-  return lines.flatMap((line) => {
+  const segments = lines.flatMap((line) => {
     const relativeHeight = line.frame && medianHeight ? line.frame.height / medianHeight : 1;
     const isCityLine = city?.lineIndexes.includes(line.index);
     return splitAtSeparators(removeOnlineAddresses(line.text).replace(PRONOUNS, '').replace(OWNER_PREFIX, '$1|'))
@@ -86,6 +88,7 @@ export function listSegments(lines: CardLine[], city: CardField | null): Segment
       )
       .map((text) => ({ text, line, relativeHeight }));
   });
+  return segments.slice(0, MAX_SEGMENT_COUNT);
 }
 
 /** True when `lower` is the next line of the same text block. */

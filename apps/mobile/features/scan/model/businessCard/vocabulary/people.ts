@@ -2,12 +2,12 @@ import { createWordSet } from '../words';
 
 export const HONORIFICS = createWordSet(`
   adv, arch, arq, avv, ca, capt, col, lt, maj, dame, dent, di, dipl, doctor, dott, doz, dr, dra, drs, eng, engr, er, fh, frau, geom
-  habil, herr, hon, ing, inż, ir, iur, jun, jur, lic, mag, maître, me, med, mgr, miss, mlle, mme, mr, mrs, ms, mx, nat, oec
+  habil, herr, hon, ing, inż, ir, iur, jun, jur, lic, mag, maître, me, med, mgr, miss, mlle,  mmag, mme, mr, mrs, ms, mx, nat, oec
   pd, phil, pol, priv, prof, professor, ra, rer, rev, sir, sr, sra, stb, techn, univ, vet`);
 
 export const CREDENTIALS = createWordSet(`
   aca, acc, acca, aia, ap, ba, bds, beng, bs, bsc, ca, cbe, ceng, cfa, cfp, chfc, cipd, cissp, clu, cma, cpa, crs, cta
-  dc, dds, dmd, do, dpt, dvm, edd, emba, esq, fca, fcca, frcs, frics, frs, frse, gri, hons, jd, kc, lcsw, leed, llb
+  dc, dds, dmd, do, dpt, dvm, edd, emba, esq, fca, fcca, frcs, frics, frs, frse, gri, hons, jd,  kbe, kc, lcsw, leed, llb
   llm, lmft, ma, mba, mbbs, mbe, mcipd, mcips, mcsp, md, meng, mfa, mice, mph, mrcvs, mrics, ms, msc, np, obe, od, pcc
   pe, peng, pharmd, phd, pmp, psyd, rd, riba, rn, shrmcp`);
 

@@ -25,7 +25,7 @@ export const ROLE_WORDS = createWordSet(`
   planner, plumber, postdoc, practitioner, president, presidente, prezes, principal, producer, professor, programmer
   prokurist, propietaria, propietario, proprietor, présidente, publisher, realtor, receptionist, recruiter, redakteur
   referent, registrar, rep, reporter, representative, researcher, responsabile, responsable, roaster, roofer, rådgiver
-  scientist, secretary, senior, socia, socio, solicitor, sommelier, speaker, specialist, specjalista, sr, strategist
+   sales, scientist, secretary, senior, socia, socio, solicitor, sommelier, speaker, specialist, specjalista, sr, strategist
   stylist, superintendent, supervisor, surgeon, surveyor, svp, tailor, teacher, technician, titolare, toimitusjohtaja
   trainee, translator, treasurer, trustee, tutor, underwriter, vd, vertrieb, veterinarian, vorsitzende, vorsitzender
   vorstand, vp, winemaker, writer, właściciel`);
