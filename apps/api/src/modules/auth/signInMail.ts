@@ -9,7 +9,7 @@ import { SIGN_IN_MESSAGES } from './messages';
 const LOGO = {
   cid: 'logo@wellmet',
   filename: 'wellmet.png',
-  content: readFileSync(resolvePackagePath('assets/public/logo.png')),
+  content: readFileSync(resolvePackagePath('assets/public/touch-icon.png')),
 };
 
 const renderHtml = loadTemplate('signInMail');

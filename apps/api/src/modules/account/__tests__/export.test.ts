@@ -2,6 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
 
+import { buildChange, buildContactCreation } from '../../../../test/builders';
 import { createPopulatedAccount } from '../../../../test/populatedAccount';
 import { startTestServer } from '../../../../test/testServer';
 import { recordTypeSchema } from '../../records/schemas';
@@ -47,6 +48,16 @@ describe('GET /account/export/archive', () => {
       expect(records[type]).not.toEqual([]);
       expect(new Set(readJson(files, `records/${type}.json`))).toEqual(new Set(records[type]));
     }
+  });
+
+  it('holds every record of an account that spans several pages', async () => {
+    const user = await server.signIn();
+    const changes = [1, 2, 3].map(() => buildChange(Array.from({ length: 400 }, () => buildContactCreation())));
+    await user.client.post('/sync/changes').send({ changes }).expect(200);
+
+    const contacts = readJson(await downloadArchive(user), 'records/contact.json');
+
+    expect(new Set(contacts.map(({ id }) => id)).size).toBe(1200);
   });
 
   it('holds the account', async () => {
