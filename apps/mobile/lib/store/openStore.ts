@@ -13,7 +13,7 @@ import { reduceOfflineCopy } from './slices/offlineCopy';
 import { outboxSlice } from './slices/outbox';
 import { searchStatusSlice } from './slices/searchStatus';
 import { sessionActions, sessionSlice } from './slices/session';
-import { settingsChanged, settingsSlice } from './slices/settings';
+import { settingsSlice } from './slices/settings';
 import { stagedChangesSlice } from './slices/stagedChanges';
 import { syncStatusSlice } from './slices/syncStatus';
 import type { AppStore, Services } from './types';
@@ -63,8 +63,5 @@ export async function openStore(adapters: DataAdapters): Promise<AppStore> {
 
   await persistence.rehydrateStore(store);
   await Promise.all([store.dispatch(restoreSession()), store.dispatch(loadOfflineCopy())]);
-  if (!store.getState().settings.installationId) {
-    store.dispatch(settingsChanged({ installationId: adapters.generateId() }));
-  }
   return store;
 }

@@ -49,9 +49,8 @@ export const outboxSlice = createSlice({
       if (matchedNeedIds) state.unmatchedNeedIds = state.unmatchedNeedIds.filter((id) => !matchedNeedIds.includes(id));
 
       for (const operation of changes.flatMap((change) => change.operations)) {
-        if (operation.action === 'delete') continue;
         if (operation.type === 'need') addUnmatchedNeeds(state, [operation.id]);
-        if (operation.type === 'contact' && operation.fields.cardImagePath) {
+        if (operation.action !== 'delete' && operation.type === 'contact' && operation.fields.cardImagePath) {
           state.imageUploads.push({ contactId: operation.id, fileName: operation.fields.cardImagePath });
         }
       }

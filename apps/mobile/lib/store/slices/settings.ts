@@ -10,8 +10,6 @@ export interface SettingsState {
   dictationLanguage: string | null;
   hasTaskReminders: boolean;
   hasBirthdayReminders: boolean;
-  /** Prefixes address-book ids, which are unique only on one phone. Empty until the first launch has set it. */
-  installationId: string;
 }
 
 const initialState: SettingsState = {
@@ -20,7 +18,6 @@ const initialState: SettingsState = {
   dictationLanguage: null,
   hasTaskReminders: true,
   hasBirthdayReminders: true,
-  installationId: '',
 };
 
 export const settingsSlice = createSlice({
