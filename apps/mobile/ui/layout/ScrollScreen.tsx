@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
 
 import { Screen, type ScreenProps } from './Screen';
 import { useBottomPadding } from './useBottomPadding';
+import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollScreenProps extends ScreenProps {
   /** Enables pull-to-refresh; the indicator shows until the promise settles. */
@@ -16,15 +16,9 @@ interface ScrollScreenProps extends ScreenProps {
 
 /** Scrolls within the page margins and keeps the focused input above the keyboard and the footer. */
 export function ScrollScreen({ header, footer, onRefresh, contentStyle, children }: ScrollScreenProps): ReactElement {
-  const { colors } = useTheme();
   const { paddingBottom } = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshContent(): void {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   const measuredFooter = footer ? (
     <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -38,17 +32,7 @@ export function ScrollScreen({ header, footer, onRefresh, contentStyle, children
         bottomOffset={(footer ? footerHeight + spacing.xxl : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : paddingBottom }, contentStyle]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshContent}
-              tintColor={colors.mutedForeground}
-              colors={[colors.brand]}
-              progressBackgroundColor={colors.cardBackground}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -18,7 +18,7 @@ interface StackHeaderProps {
 }
 
 /** A screen opened by a link or a notification has no history. */
-function navigateBack(): void {
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
