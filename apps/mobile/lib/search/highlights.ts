@@ -45,3 +45,13 @@ export function findWordRanges(text: string, words: readonly string[]): TextRang
   const keys = new Set(words.flatMap(splitText).map((word) => analyzeWord(word).key));
   return findRanges(text, ({ key }) => keys.has(key));
 }
+
+/** The words of `text` that search as you type finds for `typedWords`: their completions and inflections. */
+export function findPrefixRanges(text: string, typedWords: readonly string[]): TextRange[] {
+  const prefixes = typedWords.map(analyzeWord);
+  return findRanges(text, (word) =>
+    [word, ...word.parts].some(({ key, stem }) =>
+      prefixes.some((prefix) => key.startsWith(prefix.key) || stem === prefix.stem),
+    ),
+  );
+}
