@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { devNull, tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -14,17 +14,17 @@ const BUILD_ENVIRONMENT = {
   CI: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  // Otherwise the CLI writes its event log into the project.
+  LOG_EVENTS: devNull,
   NODE_ENV: 'production',
   WELLMET_API_URL: 'https://api.wellmet.example',
 };
 
-/** Returns the standard output. */
-export async function runExpo(projectDirectory: string, cliArguments: string[]): Promise<string> {
-  const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI, ...cliArguments], {
+export async function runExpo(projectDirectory: string, cliArguments: string[]): Promise<void> {
+  await promisify(execFile)(process.execPath, [EXPO_CLI, ...cliArguments], {
     cwd: projectDirectory,
     env: { ...process.env, ...BUILD_ENVIRONMENT },
   });
-  return stdout;
 }
 
 /** The directory is removed after the calling test file. */
