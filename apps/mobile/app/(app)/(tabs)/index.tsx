@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/screens/NotFoundScreen';
+export { HomeScreen as default } from '@/features/home/screens/HomeScreen';

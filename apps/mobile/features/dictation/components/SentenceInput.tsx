@@ -34,6 +34,7 @@ interface SentenceInputProps extends Omit<BareInputProps, 'maxLength' | 'style'>
   leadingAction?: ReactNode;
   trailingAction?: ReactNode;
   onRecordingStart?(): void;
+  onRecordingEnd?(): void;
 }
 
 /** The input for every sentence that the app asks for. It has no frame: put it in a `Card` without padding. */
@@ -47,6 +48,7 @@ export function SentenceInput({
   leadingAction,
   trailingAction,
   onRecordingStart,
+  onRecordingEnd,
   ...inputProps
 }: SentenceInputProps): ReactElement {
   const { t } = useTranslation(['dictation', 'common']);
@@ -61,7 +63,7 @@ export function SentenceInput({
 
   function handleMicPress(): void {
     onRecordingStart?.();
-    startRecording(value);
+    startRecording(value, onRecordingEnd);
   }
 
   return (

@@ -20,7 +20,7 @@ interface Dictation {
   recording: Recording | null;
   /** Why the last recording ended, unless the user stopped it. */
   problem: Exclude<DictationEndReason, 'stopped'> | null;
-  startRecording(initialText: string): void;
+  startRecording(initialText: string, onEnd?: () => void): void;
   stopRecording(): void;
 }
 
@@ -39,7 +39,7 @@ export function useDictation(languageTag: string, onChangeText: (text: string) =
   // Screens stay mounted behind others, where the stop button is out of reach.
   useEffect(() => () => sessionRef.current?.stop(), [pathname]);
 
-  function startRecording(initialText: string): void {
+  function startRecording(initialText: string, onEnd?: () => void): void {
     let finalText = initialText;
     Keyboard.dismiss();
     setProblem(null);
@@ -58,6 +58,7 @@ export function useDictation(languageTag: string, onChangeText: (text: string) =
         sessionRef.current = null;
         setRecording(null);
         setProblem(reason === 'stopped' ? null : reason);
+        onEnd?.();
       },
     });
   }

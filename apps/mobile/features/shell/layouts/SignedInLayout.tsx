@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ConfirmSheetProvider } from '@/features/capture/components/ConfirmSheetProvider';
 import { useIntroMatching } from '@/features/intros/hooks/useIntroMatching';
 
 import { useStackOptions } from '../hooks/useStackOptions';
@@ -11,5 +12,9 @@ export const signedInRouteSettings = { anchor: '(tabs)' };
 export function SignedInLayout(): ReactElement {
   useIntroMatching();
 
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <ConfirmSheetProvider>
+      <Stack screenOptions={useStackOptions()} />
+    </ConfirmSheetProvider>
+  );
 }

@@ -1,0 +1,87 @@
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ContactPickerSheet } from '@/features/contacts/components/ContactPickerSheet';
+import { formatContactSubtitle } from '@/features/contacts/model/contactFields';
+import { selectContactCount } from '@/features/contacts/model/selectors';
+import type { Contact } from '@/lib/api/types';
+import { useAppSelector } from '@/lib/store/hooks';
+import { CheckCircle } from '@/ui/controls/CheckCircle';
+import { Avatar } from '@/ui/graphics/Avatar';
+import { Row } from '@/ui/lists/Row';
+import { RowGroup } from '@/ui/lists/RowGroup';
+
+import { type CaptureValues, NEW_CONTACT } from '../model/captureForm';
+import type { PersonMatch } from '../model/personMatch';
+import { PersonRow } from './PersonRow';
+import { PositionFields } from './PositionFields';
+
+/** The contact picker reaches the other candidates. */
+const MAX_CHOICE_COUNT = 5;
+
+export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
+  const { t } = useTranslation('capture');
+  const { setValue, clearErrors } = useFormContext<CaptureValues>();
+  const hasContacts = useAppSelector((state) => selectContactCount(state) > 0);
+  const [isChanging, setIsChanging] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { contact, candidates, isAmbiguous } = match;
+  const hasChoices = isAmbiguous || isChanging;
+  const choices = contact && !candidates.includes(contact) ? [contact, ...candidates] : candidates;
+
+  function chooseContact(chosenContact?: Contact): void {
+    setValue('contactChoice', chosenContact?.id ?? NEW_CONTACT, { shouldDirty: true });
+    clearErrors('name');
+    setIsChanging(false);
+    setIsPickerOpen(false);
+  }
+
+  function startChange(): void {
+    if (choices.length === 0) setIsPickerOpen(true);
+    else setIsChanging(true);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <PersonRow match={match} onChange={hasContacts && !hasChoices ? startChange : undefined} />
+        {hasChoices &&
+          choices
+            .slice(0, MAX_CHOICE_COUNT)
+            .map((choice) => (
+              <Row
+                key={choice.id}
+                role="radio"
+                isChecked={choice === contact}
+                leading={<Avatar id={choice.id} name={choice.name} size="small" />}
+                title={choice.name}
+                subtitle={formatContactSubtitle(choice)}
+                trailing={<CheckCircle isChecked={choice === contact} />}
+                onPress={() => chooseContact(choice)}
+              />
+            ))}
+        {hasChoices && (
+          <Row
+            role="radio"
+            isChecked={!contact && !isAmbiguous}
+            icon={UserPlus}
+            title={t('person.new')}
+            trailing={<CheckCircle isChecked={!contact && !isAmbiguous} />}
+            onPress={() => chooseContact()}
+          />
+        )}
+        {hasChoices && <Row hasChevron icon={Search} title={t('person.other')} onPress={() => setIsPickerOpen(true)} />}
+        <PositionFields contact={contact} />
+      </RowGroup>
+      <ContactPickerSheet
+        isOpen={isPickerOpen}
+        title={t('person.pickerTitle')}
+        onSelect={chooseContact}
+        onRequestClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

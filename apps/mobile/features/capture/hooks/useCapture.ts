@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSave } from '@/features/sync/hooks/useSave';
+import type { Operation } from '@/lib/api/types';
+import { LIMITS } from '@/lib/limits';
+import { createDraft } from '@/lib/store/drafts';
+import { useAppStore } from '@/lib/store/hooks';
+import { selectIsOnline } from '@/lib/store/selectors';
+import type { Draft } from '@/lib/store/slices/outbox';
+import { cleanText } from '@/lib/validation';
+import { useToast } from '@/ui/feedback/ToastProvider';
+
+import { type ConfirmOutcome, useConfirmSheet } from './useConfirmSheet';
+
+interface CaptureOptions {
+  /** The contact that the text is about. */
+  contactId?: string;
+  /** Saved in the same change. They are dropped when the sheet closes without Save. */
+  extraOperations?: Operation[];
+  /** The text is stored, so the caller can clear its field. */
+  onDraftStored?(): void;
+}
+
+interface Capture {
+  /**
+   * Stores `text` as a draft, opens the Confirm sheet and resolves once the sheet is gone. After `failed` nothing is
+   * stored and the caller must keep the text. iOS cannot present the sheet while another is open or closing.
+   */
+  confirmSentence(text: string, options?: CaptureOptions): Promise<ConfirmOutcome | 'failed'>;
+}
+
+export function useCapture(): Capture {
+  const { t } = useTranslation(['capture', 'common']);
+  const store = useAppStore();
+  const save = useSave();
+  const showToast = useToast();
+  const { openDraft } = useConfirmSheet();
+
+  async function storeDraft(text: string, contactId?: string): Promise<Draft | undefined> {
+    if (text === '' || text.length > LIMITS.textLength) {
+      const message = text ? t('common:tooLong', { limit: LIMITS.textLength }) : t('common:invalid.required');
+      showToast({ variant: 'error', message });
+      return undefined;
+    }
+    let draft: Draft | undefined;
+    await save(async (dispatch) => {
+      draft = await dispatch(createDraft(text, contactId));
+    });
+    return draft;
+  }
+
+  return {
+    async confirmSentence(text, { contactId, extraOperations, onDraftStored } = {}) {
+      const draft = await storeDraft(cleanText(text), contactId);
+      if (!draft) return 'failed';
+      onDraftStored?.();
+
+      // A note on a known contact needs no extraction to be saved, so it does not wait for a connection.
+      if (contactId || selectIsOnline(store.getState())) return openDraft(draft, { extraOperations });
+      showToast({ variant: 'info', message: t('queued') });
+      return 'postponed';
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CaptureBox } from '@/features/capture/components/CaptureBox';
+import { DraftList } from '@/features/capture/components/DraftList';
+import { HomeIntros } from '@/features/intros/components/HomeIntros';
+import { SyncBanner } from '@/features/sync/components/SyncBanner';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { runSync } from '@/lib/sync/runSync';
+import { ScrollScreen } from '@/ui/layout/ScrollScreen';
+import { TabHeader } from '@/ui/layout/TabHeader';
+
+import { RecentNotes } from '../components/RecentNotes';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const dispatch = useAppDispatch();
+
+  return (
+    <ScrollScreen header={<TabHeader title={t('title')} />} onRefresh={() => dispatch(runSync())}>
+      <SyncBanner />
+      <CaptureBox />
+      <DraftList />
+      <HomeIntros />
+      <RecentNotes />
+    </ScrollScreen>
+  );
+}
