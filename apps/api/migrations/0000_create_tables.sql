@@ -226,19 +226,19 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_contact_fk" FOREIGN KEY ("owner_id","c
 ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "card_submissions_owner_id_revision_id_index" ON "card_submissions" USING btree ("owner_id","revision","id");--> statement-breakpoint
-CREATE INDEX "own_cards_owner_id_revision_id_index" ON "own_cards" USING btree ("owner_id","revision","id");--> statement-breakpoint
+CREATE INDEX "card_submissions_owner_id_revision_id_index" ON "card_submissions" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "own_cards_owner_id_revision_id_index" ON "own_cards" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "wallet_pass_tokens_owner_id_index" ON "wallet_pass_tokens" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "contacts_owner_id_revision_id_index" ON "contacts" USING btree ("owner_id","revision","id");--> statement-breakpoint
-CREATE INDEX "feedback_owner_id_revision_id_index" ON "feedback" USING btree ("owner_id","revision","id");--> statement-breakpoint
-CREATE INDEX "intro_suggestions_owner_id_revision_id_index" ON "intro_suggestions" USING btree ("owner_id","revision","id");--> statement-breakpoint
+CREATE INDEX "contacts_owner_id_revision_id_index" ON "contacts" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "feedback_owner_id_revision_id_index" ON "feedback" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "intro_suggestions_owner_id_revision_id_index" ON "intro_suggestions" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "intro_suggestions_first_contact_index" ON "intro_suggestions" USING btree ("owner_id","first_contact_id");--> statement-breakpoint
 CREATE INDEX "intro_suggestions_second_contact_index" ON "intro_suggestions" USING btree ("owner_id","second_contact_id");--> statement-breakpoint
-CREATE INDEX "messages_owner_id_revision_id_index" ON "messages" USING btree ("owner_id","revision","id");--> statement-breakpoint
-CREATE INDEX "needs_owner_id_revision_id_index" ON "needs" USING btree ("owner_id","revision","id");--> statement-breakpoint
+CREATE INDEX "messages_owner_id_revision_id_index" ON "messages" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "needs_owner_id_revision_id_index" ON "needs" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "needs_contact_index" ON "needs" USING btree ("owner_id","contact_id");--> statement-breakpoint
-CREATE INDEX "notes_owner_id_revision_id_index" ON "notes" USING btree ("owner_id","revision","id");--> statement-breakpoint
+CREATE INDEX "notes_owner_id_revision_id_index" ON "notes" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "notes_contact_index" ON "notes" USING btree ("owner_id","contact_id");--> statement-breakpoint
-CREATE INDEX "tasks_owner_id_revision_id_index" ON "tasks" USING btree ("owner_id","revision","id");--> statement-breakpoint
+CREATE INDEX "tasks_owner_id_revision_id_index" ON "tasks" USING btree ("owner_id","revision","id") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "tasks_contact_index" ON "tasks" USING btree ("owner_id","contact_id");--> statement-breakpoint
-CREATE INDEX "tombstones_owner_id_revision_id_index" ON "tombstones" USING btree ("owner_id","revision","id");
+CREATE INDEX "tombstones_owner_id_revision_id_index" ON "tombstones" USING btree ("owner_id","revision","id") WHERE revision > 0;

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -27,6 +29,9 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
+/** The fastest levels: a sync page is compressed once and for one client. */
+const COMPRESSION_OPTIONS = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 function registerRoute(app: Express, { contract, respond }: Route<Dependencies>, dependencies: Dependencies): void {
   const authenticate: RequestHandler = async (request, response, next) => {
     if (contract.access === 'owner') response.locals.ownerId = await authenticateRequest(dependencies, request);
@@ -45,7 +50,11 @@ export function buildServer(dependencies: Dependencies): Express {
   app.set('trust proxy', dependencies.config.trustProxyHops);
   app.set('etag', false);
 
-  app.use(logRequests(dependencies.logger), helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }), compression());
+  app.use(
+    logRequests(dependencies.logger),
+    helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }),
+    compression(COMPRESSION_OPTIONS),
+  );
   app.use('/assets', express.static(resolvePackagePath('assets/public'), { maxAge: '1h' }));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   foreignKey,
@@ -27,8 +28,18 @@ export const recordColumns = {
 
 type KeyColumns = Record<'ownerId' | 'id', PgColumn>;
 
+/**
+ * The predicate holds for every row and reserves the index for the pull. Without it, a planner that has no
+ * statistics for an owner uses this index for foreign key checks, and scans all of the owner's entries in each.
+ */
+export function defineRevisionIndex(table: KeyColumns & { revision: PgColumn }): PgTableExtraConfigValue {
+  return index()
+    .on(table.ownerId, table.revision, table.id)
+    .where(sql`revision > 0`);
+}
+
 export function defineRecordKeys(table: KeyColumns & { revision: PgColumn }): PgTableExtraConfigValue[] {
-  return [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.ownerId, table.revision, table.id)];
+  return [primaryKey({ columns: [table.ownerId, table.id] }), defineRevisionIndex(table)];
 }
 
 /** The key includes the owner, so a row cannot reference another account's record. */

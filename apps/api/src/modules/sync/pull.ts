@@ -29,7 +29,7 @@ function selectField([field, column]: [string, PgColumn]): string {
 function selectPageRows(tableName: string, type: string, record: string): string {
   return `(
     select revision, id, ${type} as type, ${record} as record from ${tableName}
-    where owner_id = $1 and (revision, id) >= ($2, $3) and (revision, id, ${type}) > ($2, $3, $4)
+    where owner_id = $1 and revision > 0 and (revision, id) >= ($2, $3) and (revision, id, ${type}) > ($2, $3, $4)
     order by revision, id limit $5
   )`;
 }

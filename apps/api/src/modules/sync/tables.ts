@@ -1,17 +1,14 @@
-import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { ownerColumns } from '../auth/tables';
-import { revisionColumns } from '../records/columns';
+import { defineRevisionIndex, revisionColumns } from '../records/columns';
 import type { RecordType } from '../records/schemas';
 import type { Rejection } from './schemas';
 
 export const tombstones = pgTable(
   'tombstones',
   { ...revisionColumns, type: text('type').$type<RecordType>().notNull() },
-  (table) => [
-    primaryKey({ columns: [table.ownerId, table.id, table.type] }),
-    index().on(table.ownerId, table.revision, table.id),
-  ],
+  (table) => [primaryKey({ columns: [table.ownerId, table.id, table.type] }), defineRevisionIndex(table)],
 );
 
 export const appliedChanges = pgTable(
