@@ -29,8 +29,12 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
-/** The fastest levels: a sync page is compressed once and for one client. */
-const COMPRESSION_OPTIONS = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+/** The fastest levels, and a buffer that holds a whole sync page: each is compressed once and for one client. */
+const COMPRESSION_OPTIONS = {
+  level: 1,
+  chunkSize: 256 * 1024,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function registerRoute(app: Express, { contract, respond }: Route<Dependencies>, dependencies: Dependencies): void {
   const authenticate: RequestHandler = async (request, response, next) => {
