@@ -9,6 +9,7 @@ import deFeedback from './locales/de/feedback';
 import deHome from './locales/de/home';
 import deImport from './locales/de/import';
 import deIntros from './locales/de/intros';
+import deOwnKey from './locales/de/ownKey';
 import deScan from './locales/de/scan';
 import deSettings from './locales/de/settings';
 import deShell from './locales/de/shell';
@@ -25,6 +26,7 @@ import enFeedback from './locales/en/feedback';
 import enHome from './locales/en/home';
 import enImport from './locales/en/import';
 import enIntros from './locales/en/intros';
+import enOwnKey from './locales/en/ownKey';
 import enScan from './locales/en/scan';
 import enSettings from './locales/en/settings';
 import enShell from './locales/en/shell';
@@ -44,6 +46,7 @@ export const resources = {
     home: enHome,
     import: enImport,
     intros: enIntros,
+    ownKey: enOwnKey,
     scan: enScan,
     settings: enSettings,
     shell: enShell,
@@ -62,6 +65,7 @@ export const resources = {
     home: deHome,
     import: deImport,
     intros: deIntros,
+    ownKey: deOwnKey,
     scan: deScan,
     settings: deSettings,
     shell: deShell,

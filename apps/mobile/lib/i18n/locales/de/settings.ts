@@ -1,4 +1,4 @@
 import type { Translation } from '../../translation';
 import type english from '../en/settings';
 
-export default {} satisfies Translation<typeof english>;
+export default { title: 'Einstellungen' } satisfies Translation<typeof english>;

@@ -1,1 +1,1 @@
-export default {} as const;
+export default { title: 'Settings' } as const;

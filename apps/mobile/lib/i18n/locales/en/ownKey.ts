@@ -1,0 +1,37 @@
+export default {
+  title: 'AI',
+  switch: 'Use my own AI key',
+  destination: {
+    ownProvider: 'AI requests go only to your provider',
+    defaultProvider: 'AI requests go through Wellmet',
+  },
+  footnote: 'Your key stays on this phone. Your contacts and notes still sync with the Wellmet server.',
+  field: { baseUrl: 'Base URL', model: 'Model', key: 'Key' },
+  placeholder: { baseUrl: 'https://ai.example.org/v1', model: 'The model’s name', key: 'Paste your key' },
+  showKey: 'Show key',
+  hideKey: 'Hide key',
+  invalidUrl: 'Enter an address that starts with https://. Plain http:// works only on your own network.',
+  invalidKey: 'A key has no spaces or accents. Try pasting it again.',
+  status: {
+    saved: 'Saved and in use on this phone',
+    edited: 'Not saved yet. The previous values still apply.',
+    missing: 'AI is paused until you save a key on this phone.',
+    unreadable: 'Your key could not be read. AI is paused until you save it again.',
+  },
+  test: 'Test',
+  testResult: {
+    ok: 'Your provider answered',
+    wrongKey: 'Your provider did not accept this key.',
+    wrongModel: 'Your provider does not offer this model.',
+    wrongAddress: 'No AI provider answers at this address. It often ends in /v1.',
+    unreachable: 'This address could not be reached. Check it and your connection.',
+    rateLimited: 'Your provider’s limit or credit is used up.',
+    providerError: 'Your provider reported a problem. Try again later.',
+  },
+  needsConnection: 'Changing this needs a connection.',
+  disable: {
+    title: 'Stop using your own key?',
+    message: 'The key is removed from this phone, and AI requests go through Wellmet again.',
+    confirm: 'Remove key',
+  },
+} as const;
