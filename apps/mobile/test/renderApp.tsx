@@ -64,5 +64,8 @@ export async function renderApp({
     server,
     user: userEvent.setup(),
     listServerRecords: (type) => records.readPage(undefined, Infinity).records[type],
+    /** Edits the account as another phone would. */
+    applyServerOperations: (...operations) =>
+      records.applyChange({ id: randomUUID(), updatedAt: new Date().toISOString(), operations }),
   };
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/screens/NotFoundScreen';
+export { ContactsScreen as default } from '@/features/contacts/screens/ContactsScreen';

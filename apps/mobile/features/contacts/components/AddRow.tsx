@@ -4,6 +4,14 @@ import type { ReactElement } from 'react';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { Row } from '@/ui/lists/Row';
 
-export function AddRow({ label, onPress }: { label: string; onPress(): void }): ReactElement {
-  return <Row leading={<LineIcon icon={Plus} tone="brand" />} title={label} tone="brand" onPress={onPress} />;
+interface AddRowProps {
+  label: string;
+  hint?: string;
+  onPress(): void;
+}
+
+export function AddRow({ label, hint, onPress }: AddRowProps): ReactElement {
+  return (
+    <Row leading={<LineIcon icon={Plus} tone="brand" />} title={label} subtitle={hint} tone="brand" onPress={onPress} />
+  );
 }

@@ -10,7 +10,13 @@ import { ScrollScreen } from '@/ui/layout/ScrollScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
 import type { ContactDetails } from '../model/contactFields';
-import { contactFormSchema, convertToDetails, convertToFormValues, type TextFieldName } from '../model/contactForm';
+import {
+  contactFormSchema,
+  convertToDetails,
+  convertToFormValues,
+  type ListFieldName,
+  type TextFieldName,
+} from '../model/contactForm';
 import { ContactFormFields } from './ContactFormFields';
 
 interface ContactFormProps {
@@ -19,6 +25,8 @@ interface ContactFormProps {
   initialDetails: ContactDetails;
   /** Asks before leaving even without an edit, for prefilled values that are stored nowhere else. */
   isPrefilled?: boolean;
+  /** The field that has the keyboard when the form opens. */
+  focusedFieldName?: 'name' | ListFieldName;
   /** Content above the fields. `fillField` replaces a text field, or adds a phone or an email. */
   renderLeadingContent?(fillField: (fieldName: TextFieldName, text: string) => void): ReactNode;
   /** Resolves to the contact's id, or to null to stay on the form. */
@@ -32,6 +40,7 @@ export function ContactForm({
   title,
   initialDetails,
   isPrefilled = false,
+  focusedFieldName,
   renderLeadingContent,
   onSave,
   onSaved,
@@ -69,11 +78,7 @@ export function ContactForm({
       footer={<PillButton size="large" label={t('save')} isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
       {renderLeadingContent?.(fillField)}
-      <ContactFormFields
-        control={control}
-        shouldFocusName={!isPrefilled && initialDetails.name === ''}
-        focusField={setFocus}
-      />
+      <ContactFormFields control={control} focusedFieldName={focusedFieldName} focusField={setFocus} />
     </ScrollScreen>
   );
 }

@@ -13,19 +13,19 @@ import { FieldError } from '@/ui/inputs/FieldError';
 import { FormInputRow } from '@/ui/inputs/formInputs';
 import { RowGroup } from '@/ui/lists/RowGroup';
 
-import type { ContactFormValues } from '../model/contactForm';
+import type { ContactFormValues, ListFieldName } from '../model/contactForm';
 import { ListFieldGroup } from './ListFieldGroup';
 
 interface ContactFormFieldsProps {
   control: Control<ContactFormValues>;
-  shouldFocusName: boolean;
+  focusedFieldName?: 'name' | ListFieldName;
   focusField(fieldPath: FieldPath<ContactFormValues>): void;
 }
 
 // Autofill would offer the owner's own details, and autocorrect changes names.
 const PROPER_NOUN_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
 
-export function ContactFormFields({ control, shouldFocusName, focusField }: ContactFormFieldsProps): ReactElement {
+export function ContactFormFields({ control, focusedFieldName, focusField }: ContactFormFieldsProps): ReactElement {
   const { t } = useTranslation('contacts');
 
   function getNextKeyProps(nextFieldPath: FieldPath<ContactFormValues>): TextInputProps {
@@ -40,7 +40,7 @@ export function ContactFormFields({ control, shouldFocusName, focusField }: Cont
           name="name"
           icon={User}
           label={t('field.name')}
-          autoFocus={shouldFocusName}
+          autoFocus={focusedFieldName === 'name'}
           {...PROPER_NOUN_PROPS}
           {...getNextKeyProps('role')}
         />
@@ -62,8 +62,8 @@ export function ContactFormFields({ control, shouldFocusName, focusField }: Cont
           {...getNextKeyProps('phones.0.value')}
         />
       </RowGroup>
-      <ListFieldGroup control={control} name="phones" />
-      <ListFieldGroup control={control} name="emails" />
+      <ListFieldGroup control={control} name="phones" autoFocus={focusedFieldName === 'phones'} />
+      <ListFieldGroup control={control} name="emails" autoFocus={focusedFieldName === 'emails'} />
       <RowGroup>
         <FormInputRow
           control={control}

@@ -7,7 +7,7 @@ import { GroupCell } from '@/ui/lists/RowGroup';
 
 import { formatContactSubtitle } from '../model/contactFields';
 
-interface ContactRowProps {
+export interface ContactRowProps {
   contact: Contact;
   isFirst: boolean;
   isLast: boolean;

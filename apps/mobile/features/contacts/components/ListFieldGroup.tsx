@@ -22,9 +22,10 @@ const INPUT_PROPS = {
 interface ListFieldGroupProps {
   control: Control<ContactFormValues>;
   name: ListFieldName;
+  autoFocus: boolean;
 }
 
-export function ListFieldGroup({ control, name }: ListFieldGroupProps): ReactElement {
+export function ListFieldGroup({ control, name, autoFocus }: ListFieldGroupProps): ReactElement {
   const { t } = useTranslation('contacts');
   const showToast = useToast();
   const { fields, append, remove } = useFieldArray({ control, name });
@@ -47,6 +48,7 @@ export function ListFieldGroup({ control, name }: ListFieldGroupProps): ReactEle
           control={control}
           name={`${name}.${index}.value`}
           label={getLabel(index)}
+          autoFocus={autoFocus && index === 0}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

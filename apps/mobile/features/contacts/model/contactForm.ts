@@ -5,7 +5,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { convertBirthdayToDate } from '@/lib/i18n/dates';
 import { optionalEmail, optionalLine, optionalPhone, requireLine } from '@/lib/validation';
 
-import type { ContactDetails } from './contactFields';
+import { type ContactDetails, EMPTY_CONTACT_DETAILS } from './contactFields';
 
 const MIN_BIRTH_YEAR = 1900;
 
@@ -64,4 +64,12 @@ export function convertToFormValues(details: ContactDetails): ContactFormValues 
 /** `values` must have passed `contactFormSchema`. */
 export function convertToDetails(values: ContactFormValues): ContactDetails {
   return { ...values, phones: unwrapEntries(values.phones), emails: unwrapEntries(values.emails) };
+}
+
+/** The details of a person whom the user searched for in vain, by name, email or phone. */
+export function convertQueryToDetails(query: string): ContactDetails {
+  if (query.includes('@')) return { ...EMPTY_CONTACT_DETAILS, emails: [query] };
+  if (/^[\d\s+()./-]+$/.test(query)) return { ...EMPTY_CONTACT_DETAILS, phones: [query] };
+  const name = query.replace(/(^|\s)\p{Ll}/gu, (initial) => initial.toUpperCase());
+  return { ...EMPTY_CONTACT_DETAILS, name: query === query.toLowerCase() ? name : query };
 }

@@ -4,6 +4,7 @@ import type english from '../en/contacts';
 export default {
   title: 'Kontakte',
   index: 'Zu einem Buchstaben springen',
+  sentenceRequired: 'Schreib zuerst ein paar Worte.',
   add: {
     title: 'Person hinzufügen',
     manual: 'Manuell',
@@ -62,6 +63,7 @@ export default {
     deleteMessage:
       'Notizen, Aufgaben, Kartenfoto und Intro-Vorschläge werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
     deleted: '{{name}} gelöscht',
+    copy: '{{value}} kopieren',
     addTask: 'Aufgabe',
     addDetails: 'Angaben ergänzen',
     addDetailsHint: 'Telefon, E-Mail, Wohnort, Familie, Geburtstag',
@@ -71,7 +73,6 @@ export default {
   phones: {
     action: 'Anrufen',
     choose: 'Welche Nummer?',
-    copy: '{{value}} kopieren',
     missing: 'Noch keine Telefonnummer',
     add: 'Telefonnummer hinzufügen',
     unavailable: 'Dieses Gerät kann den Anruf nicht starten.',
@@ -79,7 +80,6 @@ export default {
   emails: {
     action: 'E-Mail',
     choose: 'Welche Adresse?',
-    copy: '{{value}} kopieren',
     missing: 'Noch keine E-Mail-Adresse',
     add: 'E-Mail-Adresse hinzufügen',
     unavailable: 'Es ist keine Mail-App eingerichtet.',
@@ -104,7 +104,6 @@ export default {
     kind: 'Sucht oder bietet',
     label: 'In deinen Worten',
     placeholder: { seek: 'Eine Designerin für die neue App', offer: 'Steuerberatung für Start-ups' },
-    required: 'Schreib zuerst ein paar Worte.',
     duplicate: 'Diesen Satz hast du für diese Person schon gespeichert.',
     actions: 'Aktionen für „{{sentence}}“',
     resolve: 'Als erledigt markieren',
@@ -116,13 +115,13 @@ export default {
   note: {
     heading: 'Notizen',
     add: 'Notiz',
+    addFirst: 'Erste Notiz schreiben',
     addTitle: 'Notiz zu {{name}}',
     inviteTitle: 'Was möchtest du dir über {{name}} merken?',
     editTitle: 'Notiz bearbeiten',
     label: 'Notiz',
     placeholder: 'Wo ihr euch getroffen habt, was die Person sucht oder anbietet',
     notNow: 'Jetzt nicht',
-    required: 'Schreib zuerst ein paar Worte.',
     empty: 'Ein Satz genügt, um die Person wiederzufinden.',
     actions: 'Aktionen für die Notiz: {{date}}',
     showMore: 'Mehr anzeigen',

@@ -1,6 +1,7 @@
 export default {
   title: 'Contacts',
   index: 'Jump to a letter',
+  sentenceRequired: 'Write a few words first.',
   add: {
     title: 'Add a person',
     manual: 'Manual',
@@ -58,6 +59,7 @@ export default {
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'Their notes, tasks, card photo and intro suggestions are deleted too. This can’t be undone.',
     deleted: '{{name}} deleted',
+    copy: 'Copy {{value}}',
     addTask: 'Add task',
     addDetails: 'Add details',
     addDetailsHint: 'Phone, email, city, family, birthday',
@@ -67,7 +69,6 @@ export default {
   phones: {
     action: 'Call',
     choose: 'Which number?',
-    copy: 'Copy {{value}}',
     missing: 'No phone number yet',
     add: 'Add a phone number',
     unavailable: 'This phone can’t place the call.',
@@ -75,7 +76,6 @@ export default {
   emails: {
     action: 'Email',
     choose: 'Which address?',
-    copy: 'Copy {{value}}',
     missing: 'No email address yet',
     add: 'Add an email address',
     unavailable: 'No mail app is set up.',
@@ -100,7 +100,6 @@ export default {
     kind: 'Looking for or offers',
     label: 'In your own words',
     placeholder: { seek: 'A designer for the new app', offer: 'Tax advice for startups' },
-    required: 'Write a few words first.',
     duplicate: 'You already saved this sentence for this person.',
     actions: 'Actions for “{{sentence}}”',
     resolve: 'Mark as resolved',
@@ -112,13 +111,13 @@ export default {
   note: {
     heading: 'Notes',
     add: 'Add note',
+    addFirst: 'Write the first note',
     addTitle: 'Note about {{name}}',
     inviteTitle: 'What do you want to remember about {{name}}?',
     editTitle: 'Edit note',
     label: 'Note',
     placeholder: 'Where you met, what they’re looking for, what they offer',
     notNow: 'Not now',
-    required: 'Write a few words first.',
     empty: 'One sentence is enough to find them again.',
     actions: 'Actions for the note from {{date}}',
     showMore: 'Show more',
