@@ -24,10 +24,12 @@ interface Toast {
 type ShowToast = (toast: Toast) => void;
 
 const ShowToastContext = createContext<ShowToast | null>(null);
-export const VisibleToastContext = createContext<{ toast: Toast; pressAction(): void } | null>(null);
+const SetToastOffsetContext = createContext<(offset: number) => void>(() => {});
+export const VisibleToastContext = createContext<{ toast: Toast; offset: number; pressAction(): void } | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [offset, setOffset] = useState(0);
   // Two calls within one render must still end each toast exactly once.
   const pendingToastRef = useRef<Toast | null>(null);
 
@@ -63,8 +65,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={showToast}>
-      <VisibleToastContext value={toast && { toast, pressAction: () => swapToast(null)?.action?.onPress() }}>
-        {children}
+      <VisibleToastContext value={toast && { toast, offset, pressAction: () => swapToast(null)?.action?.onPress() }}>
+        <SetToastOffsetContext value={setOffset}>{children}</SetToastOffsetContext>
       </VisibleToastContext>
     </ShowToastContext>
   );
@@ -74,4 +76,14 @@ export function useToast(): ShowToast {
   const showToast = useContext(ShowToastContext);
   if (!showToast) throw new Error('useToast must be called inside KitProvider');
   return showToast;
+}
+
+/** Raises toasts by `offset` points, above a composer. Pass 0 while the caller's screen is not focused. */
+export function useToastOffset(offset: number): void {
+  const setOffset = useContext(SetToastOffsetContext);
+  useEffect(() => {
+    if (offset === 0) return;
+    setOffset(offset);
+    return () => setOffset(0);
+  }, [offset, setOffset]);
 }

@@ -27,7 +27,10 @@ export function ToastView({ edge }: { edge: 'top' | 'bottom' }): ReactElement | 
   if (!visibleToast) return null;
 
   const { message, variant = 'success', action } = visibleToast.toast;
-  const position = edge === 'top' ? { top: insets.top + spacing.sm } : { bottom: paddingBottom + BOTTOM_CLEARANCE };
+  const position =
+    edge === 'top'
+      ? { top: insets.top + spacing.sm }
+      : { bottom: paddingBottom + BOTTOM_CLEARANCE + visibleToast.offset };
   return (
     <KeyboardStickyView
       enabled={edge === 'bottom'}
