@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/screens/NotFoundScreen';
+export { AssistantScreen as default } from '@/features/assistant/screens/AssistantScreen';

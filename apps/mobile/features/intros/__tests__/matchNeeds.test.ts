@@ -101,6 +101,7 @@ it('shows a suggestion again when its sentence matches again', async () => {
 
 it.each([
   ['resolved', (need) => buildNeedUpdate(need, { active: false })],
+  ['deleted', (need) => ({ action: 'delete', type: 'need', id: need.id })],
   ['edited', (need) => buildNeedUpdate(need, UNRELATED_OFFER)],
 ])('moves a suggestion to the next best match when its need is %s', async (_description, buildOperation) => {
   const { phone, offerer } = await openMatchedPhone({

@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { AssistantMessage } from '@/lib/api/types';
+import { spacing } from '@/lib/theme/metrics';
+
+import type { PendingExchange } from '../hooks/useConversation';
+import { MessageItem, UserBubble } from './MessageItem';
+import { PendingReply } from './PendingReply';
+
+interface MessageListProps {
+  history: AssistantMessage[];
+  pendingExchange: PendingExchange | null;
+  onRetry(text: string): void;
+  onEdit(text: string): void;
+}
+
+type ListItem = AssistantMessage | { id: string; role: 'pendingUser' | 'pendingAssistant'; exchange: PendingExchange };
+
+/** Pending items have the ids of the messages that replace them, so the list keeps its position. */
+function listItems(history: AssistantMessage[], exchange: PendingExchange | null): ListItem[] {
+  if (!exchange || history.some(({ id }) => id === exchange.replyId)) return history;
+  return [
+    ...history,
+    { id: exchange.messageId, role: 'pendingUser', exchange },
+    { id: exchange.replyId, role: 'pendingAssistant', exchange },
+  ];
+}
+
+export function MessageList({ history, pendingExchange, onRetry, onEdit }: MessageListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const items = useMemo(() => listItems(history, pendingExchange), [history, pendingExchange]);
+  const lastItem = items.at(-1);
+  const endKey = `${lastItem?.id}/${pendingExchange?.status}`;
+
+  useEffect(() => {
+    listRef.current?.scrollToEnd();
+  }, [endKey]);
+
+  function renderContent(item: ListItem): ReactElement {
+    if (!('exchange' in item)) return <MessageItem message={item} />;
+    if (item.role === 'pendingUser') return <UserBubble text={item.exchange.text} />;
+    return <PendingReply exchange={item.exchange} onRetry={onRetry} onEdit={onEdit} />;
+  }
+
+  return (
+    // The keyboard and a growing composer shrink the list, which would hide its end.
+    <View style={styles.container} onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ role }) => role}
+        renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.page },
+  item: { paddingBottom: spacing.md },
+});
