@@ -49,7 +49,7 @@ export function buildTaskCreation(contactId: string, fields = {}) {
 
 type NeedCreation = ReturnType<typeof buildNeedCreation>;
 
-export function buildSuggestionCreation(seek: NeedCreation, offer: NeedCreation) {
+function buildSuggestionCreation(seek: NeedCreation, offer: NeedCreation) {
   const [firstContactId, secondContactId] = [seek.fields.contactId, offer.fields.contactId].sort();
   const fields = { firstContactId, secondContactId, seekNeedId: seek.id, offerNeedId: offer.id };
   const id = `${firstContactId}_${secondContactId}`;
