@@ -104,7 +104,7 @@ describe('a need', () => {
   });
 
   it('is refused when the person already has the sentence', async () => {
-    const { user } = await renderWithLena({ needs: [buildNeed()] });
+    const { user } = await renderWithLena({ needs: [buildNeed({ kind: 'seek' })] });
 
     await pressButton(user, 'Add a need or offer');
     await replaceText(user, NEED_FIELD, ' Tax  advisor.');

@@ -40,6 +40,7 @@ export function ContactFormFields({ control, focusedFieldName, focusField }: Con
           name="name"
           icon={User}
           label={t('field.name')}
+          placeholder={t('form.placeholder.name')}
           autoFocus={focusedFieldName === 'name'}
           {...PROPER_NOUN_PROPS}
           {...getNextKeyProps('role')}
@@ -49,6 +50,7 @@ export function ContactFormFields({ control, focusedFieldName, focusField }: Con
           name="role"
           icon={Briefcase}
           label={t('field.role')}
+          placeholder={t('form.placeholder.role')}
           autoCapitalize="sentences"
           autoComplete="off"
           {...getNextKeyProps('company')}
@@ -58,6 +60,7 @@ export function ContactFormFields({ control, focusedFieldName, focusField }: Con
           name="company"
           icon={Building}
           label={t('field.company')}
+          placeholder={t('form.placeholder.company')}
           {...PROPER_NOUN_PROPS}
           {...getNextKeyProps('phones.0.value')}
         />
@@ -70,6 +73,7 @@ export function ContactFormFields({ control, focusedFieldName, focusField }: Con
           name="homeCity"
           icon={MapPin}
           label={t('field.homeCity')}
+          placeholder={t('form.placeholder.homeCity')}
           {...PROPER_NOUN_PROPS}
           {...getNextKeyProps('familyLocation')}
         />
@@ -78,6 +82,7 @@ export function ContactFormFields({ control, focusedFieldName, focusField }: Con
           name="familyLocation"
           icon={Heart}
           label={t('field.familyLocation')}
+          placeholder={t('form.placeholder.familyLocation')}
           enterKeyHint="done"
           {...PROPER_NOUN_PROPS}
         />

@@ -48,6 +48,7 @@ export function ListFieldGroup({ control, name, autoFocus }: ListFieldGroupProps
           control={control}
           name={`${name}.${index}.value`}
           label={getLabel(index)}
+          placeholder={t(`form.placeholder.${name}`)}
           autoFocus={autoFocus && index === 0}
           autoCapitalize="none"
           autoComplete="off"

@@ -13,7 +13,7 @@ import { requireText } from '@/lib/validation';
 import { SegmentPicker } from '@/ui/controls/SegmentPicker';
 import { playSuccessHaptic } from '@/ui/feedback/haptics';
 
-import { findNeedBySentence } from '../model/needs';
+import { getNeedKey } from '../model/needs';
 import { SentenceSheet } from './SentenceSheet';
 
 const NEED_KINDS = ['seek', 'offer'] as const;
@@ -31,11 +31,11 @@ export function NeedSheet({ contactId, need, onClosed }: NeedSheetProps): ReactE
   const save = useSave();
   const needs = useAppSelector((state) => selectContactChildren(state, contactId).need);
   const [kind, setKind] = useState<NeedKind>(need?.kind ?? 'seek');
-  const otherNeeds = needs.filter(({ id }) => id !== need?.id);
+  const otherNeedKeys = needs.filter(({ id }) => id !== need?.id).map(getNeedKey);
   const sentenceSchema = requireText(() => t('sentenceRequired')).test(
     'isUnique',
     t('need.duplicate'),
-    (sentence) => sentence === need?.sentence || !findNeedBySentence(otherNeeds, sentence),
+    (sentence) => !otherNeedKeys.includes(getNeedKey({ kind, sentence })),
   );
 
   function buildOperations(sentence: string): Operation[] {

@@ -10,14 +10,8 @@ export function sortNeeds(needs: readonly Need[]): Need[] {
   return [...needs].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
-function getSentenceKey(sentence: string): string {
-  return foldText(sentence)
-    .replace(/[\s.,;:!?]+/g, ' ')
-    .trim();
-}
-
-/** Ignores case, accents, spacing and punctuation. */
-export function findNeedBySentence(needs: readonly Need[], sentence: string): Need | undefined {
-  const sentenceKey = getSentenceKey(sentence);
-  return needs.find((need) => getSentenceKey(need.sentence) === sentenceKey);
+/** Equal for two needs that say the same. It ignores case, accents, spacing and closing punctuation. */
+export function getNeedKey({ kind, sentence }: Pick<Need, 'kind' | 'sentence'>): string {
+  const words = foldText(sentence).match(/[^\s.,;!?]+/g) ?? [];
+  return `${kind} ${words.join(' ')}`;
 }

@@ -39,6 +39,15 @@ export default {
   form: {
     newTitle: 'Neuer Kontakt',
     editTitle: 'Kontakt bearbeiten',
+    placeholder: {
+      name: 'Vor- und Nachname',
+      role: 'Beruf oder Funktion',
+      company: 'Firmenname',
+      phones: 'Handy oder Büro',
+      emails: 'name@example.com',
+      homeCity: 'Stadt',
+      familyLocation: 'Stadt oder Land',
+    },
     nameRequired: 'Gib einen Namen ein.',
     birthdayOutOfRange: 'Wähle einen Geburtstag zwischen {{year}} und heute.',
     removeEntry: '{{label}} entfernen',

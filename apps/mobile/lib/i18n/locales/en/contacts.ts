@@ -36,6 +36,15 @@ export default {
   form: {
     newTitle: 'New contact',
     editTitle: 'Edit contact',
+    placeholder: {
+      name: 'First and last name',
+      role: 'What they do',
+      company: 'Where they work',
+      phones: 'Mobile or office number',
+      emails: 'name@example.com',
+      homeCity: 'City',
+      familyLocation: 'City or country',
+    },
     nameRequired: 'Enter a name.',
     birthdayOutOfRange: 'Choose a birthday between {{year}} and today.',
     removeEntry: 'Remove {{label}}',
