@@ -1,4 +1,7 @@
 import type { Translation } from '../../translation';
 import type english from '../en/feedback';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  question: 'Was sollte besser laufen?',
+  invitation: 'Sag es uns',
+} satisfies Translation<typeof english>;

@@ -1,1 +1,4 @@
-export default {} as const;
+export default {
+  question: 'What should work better?',
+  invitation: 'Tell us',
+} as const;
