@@ -1,20 +1,17 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Phone from 'lucide-react-native/icons/phone';
-import Reply from 'lucide-react-native/icons/reply';
-import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskKindField } from '@/features/tasks/components/TaskKindField';
+import { TASK_KIND_ICONS } from '@/features/tasks/components/taskKindIcons';
 import { useDevice } from '@/lib/device/DeviceContext';
 import { formatDay } from '@/lib/i18n/dates';
 import { useLocale } from '@/lib/i18n/locale';
 import { spacing } from '@/lib/theme/metrics';
-import { ChipGroup, ChoiceChip } from '@/ui/controls/ChoiceChip';
 import { RoundButton } from '@/ui/controls/RoundButton';
 import { DueDateField } from '@/ui/inputs/DueDateField';
 import { FormInputRow } from '@/ui/inputs/formInputs';
@@ -23,11 +20,8 @@ import { AppText } from '@/ui/text/AppText';
 import type { CaptureValues } from '../model/captureForm';
 import { WRAPPING_LINE_PROPS } from './wrappingLine';
 
-const TASK_KINDS = ['followUp', 'call', 'send', 'other'] as const;
-const TASK_KIND_ICONS = { followUp: Reply, call: Phone, send: Send, other: CircleDot };
-
 export function TaskRow({ isNew }: { isNew: boolean }): ReactElement | null {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'tasks']);
   const locale = useLocale();
   const now = useDevice().getCurrentTime();
   const { control, setValue, clearErrors } = useFormContext<CaptureValues>();
@@ -71,19 +65,9 @@ export function TaskRow({ isNew }: { isNew: boolean }): ReactElement | null {
       />
       {isExpanded && (
         <View style={styles.options}>
-          <ChipGroup label={t('task.kindLabel')}>
-            {TASK_KINDS.map((kind) => (
-              <ChoiceChip
-                key={kind}
-                icon={TASK_KIND_ICONS[kind]}
-                label={t(`task.kind.${kind}`)}
-                isSelected={kind === task.kind}
-                onPress={() => setValue('task.kind', kind, { shouldDirty: true })}
-              />
-            ))}
-          </ChipGroup>
+          <TaskKindField value={task.kind} onChange={(kind) => setValue('task.kind', kind, { shouldDirty: true })} />
           <DueDateField
-            label={t('task.dueLabel')}
+            label={t('tasks:dueLabel')}
             value={task.dueAt}
             onChange={(dueAt) => setValue('task.dueAt', dueAt, { shouldDirty: true })}
           />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUndoableChange } from '@/features/sync/hooks/useUndoableChange';
+import { ContactTasks } from '@/features/tasks/components/ContactTasks';
 import type { Contact } from '@/lib/api/types';
 import { spacing } from '@/lib/theme/metrics';
 import { ActionTile } from '@/ui/controls/ActionTile';
@@ -63,6 +64,7 @@ export function ContactOverview({ contact, now, onEdit }: ContactOverviewProps):
       {cardImagePath ? (
         <CardImage key={cardImagePath} contactId={id} fileName={cardImagePath} onRemove={removeCardImage} />
       ) : null}
+      <ContactTasks contactId={id} />
     </View>
   );
 }

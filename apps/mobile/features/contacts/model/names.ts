@@ -22,3 +22,10 @@ export function getCachedNameWords(contact: { name: string }): string[] {
 export function includesAllWords(nameWords: string[], words: string[]): boolean {
   return words.every((word) => nameWords.includes(word));
 }
+
+const TITLE_PATTERN = new RegExp(`^(?:${[...TITLES].join('|')})\\b`, 'i');
+
+/** The first name. A name with a title, such as "Dr. Weber", stays whole: it may have no first name. */
+export function getShortName(name: string): string {
+  return TITLE_PATTERN.test(name) ? name : (name.split(' ')[0] ?? name);
+}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSave } from '@/features/sync/hooks/useSave';
+import { TaskSheet } from '@/features/tasks/components/TaskSheet';
 import type { Contact } from '@/lib/api/types';
 import { saveChange } from '@/lib/store/changes';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -58,6 +59,7 @@ export function ContactDetailScreen(): ReactElement {
       {editorTarget?.type === 'note' && (
         <NoteSheet contactId={id} note={editorTarget.note} onClosed={() => setEditorTarget(null)} />
       )}
+      {editorTarget?.type === 'task' && <TaskSheet contactId={id} onClosed={() => setEditorTarget(null)} />}
       {addNote === '1' && contact && (
         <NoteSheet contactId={id} isInvitation onClosed={() => router.setParams({ addNote: undefined })} />
       )}

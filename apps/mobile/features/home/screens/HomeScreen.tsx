@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CaptureBox } from '@/features/capture/components/CaptureBox';
 import { DraftList } from '@/features/capture/components/DraftList';
+import { FeedbackInvitation } from '@/features/feedback/components/FeedbackInvitation';
 import { HomeIntros } from '@/features/intros/components/HomeIntros';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
+import { TaskBell } from '@/features/tasks/components/TaskBell';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { runSync } from '@/lib/sync/runSync';
 import { ScrollScreen } from '@/ui/layout/ScrollScreen';
@@ -17,12 +19,16 @@ export function HomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
 
   return (
-    <ScrollScreen header={<TabHeader title={t('title')} />} onRefresh={() => dispatch(runSync())}>
+    <ScrollScreen
+      header={<TabHeader title={t('title')} actions={<TaskBell />} />}
+      onRefresh={() => dispatch(runSync())}
+    >
       <SyncBanner />
       <CaptureBox />
       <DraftList />
       <HomeIntros />
       <RecentNotes />
+      <FeedbackInvitation />
     </ScrollScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { getShortName } from '@/features/contacts/model/names';
 import { i18n, type Locale } from '@/lib/i18n/i18n';
 import { getNameKey } from '@/lib/search/folding';
 import { getTopicLabel } from '@/lib/search/topics';
@@ -6,13 +7,6 @@ import type { Intro } from './intros';
 
 export const DRAFT_MODES = ['both', 'askSeeker', 'askOfferer'] as const;
 export type DraftMode = (typeof DRAFT_MODES)[number];
-
-const TITLE_PATTERN = /^(?:dr|prof|mr|mrs|ms|herr|frau)\b\.?/i;
-
-/** A name with a title, such as "Dr. Weber", stays whole: it may have no first name. */
-function getShortName(name: string): string {
-  return TITLE_PATTERN.test(name) ? name : (name.split(' ')[0] ?? name);
-}
 
 /** First names, unless they cannot tell the two people apart. */
 export function getShortNames({ seeker, offerer }: Intro): { seeker: string; offerer: string } {

@@ -22,7 +22,10 @@ export function ContactTasks({ contactId }: { contactId: string }): ReactElement
   const [editedTask, setEditedTask] = useState<Task | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const openTasks = sortTasks(tasks.filter((task) => task.state === 'open'), now);
+  const openTasks = sortTasks(
+    tasks.filter((task) => task.state === 'open'),
+    now,
+  );
   const doneTasks = listDoneTasks(tasks);
   const shownDoneTasks = isExpanded ? doneTasks : doneTasks.slice(0, RECENT_DONE_TASK_COUNT);
 

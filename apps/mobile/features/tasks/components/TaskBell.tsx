@@ -17,6 +17,11 @@ export function TaskBell(): ReactElement {
   const count = useMemo(() => countDueTasks(tasks, now), [tasks, now]);
 
   return (
-    <RoundButton icon={Bell} label={t('bell', { count })} badgeCount={count} onPress={() => router.navigate('/tasks')} />
+    <RoundButton
+      icon={Bell}
+      label={t('bell', { count })}
+      badgeCount={count}
+      onPress={() => router.navigate('/tasks')}
+    />
   );
 }

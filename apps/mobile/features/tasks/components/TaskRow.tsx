@@ -45,7 +45,12 @@ export function TaskRow({ task, now, hasContactLink, onEdit }: TaskRowProps): Re
   async function showTaskMenu(): Promise<void> {
     const actions = [
       canSnooze && { ...snoozeAction, value: 'snooze', label: t('action.snoozeUntilTomorrow') },
-      canEndSnooze && { value: 'endSnooze', icon: AlarmClockOff, label: t('action.endSnooze'), onPress: () => endSnooze(task) },
+      canEndSnooze && {
+        value: 'endSnooze',
+        icon: AlarmClockOff,
+        label: t('action.endSnooze'),
+        onPress: () => endSnooze(task),
+      },
       { value: 'edit', icon: Pencil, label: t('common:edit'), onPress: () => onEdit(task) },
       name !== undefined && {
         value: 'openContact',

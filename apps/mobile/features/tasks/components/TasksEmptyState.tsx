@@ -5,6 +5,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectIsFirstSyncComplete } from '@/lib/store/selectors';
 import { PillButton } from '@/ui/controls/PillButton';
@@ -14,7 +15,14 @@ import { Spinner } from '@/ui/feedback/Spinner';
 export function TasksEmptyState({ hasContacts, onAdd }: { hasContacts: boolean; onAdd(): void }): ReactElement {
   const { t } = useTranslation('tasks');
   const isLoaded = useAppSelector(selectIsFirstSyncComplete);
-  if (!isLoaded) return <Spinner isCentered />;
+  if (!isLoaded) {
+    return (
+      <>
+        <SyncBanner />
+        <Spinner isCentered />
+      </>
+    );
+  }
 
   return hasContacts ? (
     <MessageView icon={CircleCheck} title={t('empty.title')} message={t('empty.message')}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactPickerSheet } from '@/features/contacts/components/ContactPickerSheet';
 import { selectContactCount } from '@/features/contacts/model/selectors';
-import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import type { Task } from '@/lib/api/types';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { runSync } from '@/lib/sync/runSync';
@@ -46,7 +45,6 @@ export function TasksScreen(): ReactElement {
         </Screen>
       ) : (
         <ScrollScreen header={header} onRefresh={() => dispatch(runSync())}>
-          <SyncBanner />
           <TasksEmptyState hasContacts={hasContacts} onAdd={openPicker} />
         </ScrollScreen>
       )}
@@ -57,7 +55,9 @@ export function TasksScreen(): ReactElement {
         onRequestClose={() => setPicker({ isOpen: false })}
         onClosed={() => picker.contactId && setSheetTarget({ contactId: picker.contactId })}
       />
-      {sheetTarget && <TaskSheet key={sheetTarget.task?.id} hasContactLink {...sheetTarget} onClosed={() => setSheetTarget(null)} />}
+      {sheetTarget && (
+        <TaskSheet key={sheetTarget.task?.id} hasContactLink {...sheetTarget} onClosed={() => setSheetTarget(null)} />
+      )}
     </>
   );
 }

@@ -42,9 +42,6 @@ export default {
     titleRequired: 'Benenne die Aufgabe oder entferne sie.',
     showOptions: 'Datum oder Art der Aufgabe ändern',
     hideOptions: 'Datum und Art der Aufgabe ausblenden',
-    kindLabel: 'Art',
-    dueLabel: 'Wann',
-    kind: { followUp: 'Nachfassen', call: 'Anrufen', send: 'Senden', other: 'Sonstiges' },
   },
   blocked: {
     name: 'Gib einen Namen ein, damit du die Person wiederfindest.',

@@ -44,7 +44,8 @@ export default {
   empty: {
     title: 'Nichts zu tun',
     action: 'Neue Aufgabe',
-    message: 'Du hast versprochen, anzurufen oder etwas zu schicken? Trag es hier ein oder erwähne es in deiner nächsten Notiz.',
+    message:
+      'Du hast versprochen, anzurufen oder etwas zu schicken? Trag es hier ein oder erwähne es in deiner nächsten Notiz.',
   },
   noContacts: {
     title: 'Jede Aufgabe gehört zu einer Person',

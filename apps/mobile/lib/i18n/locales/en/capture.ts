@@ -39,9 +39,6 @@ export default {
     titleRequired: 'Name the task, or remove it.',
     showOptions: 'Change the task’s date or type',
     hideOptions: 'Hide the task’s date and type',
-    kindLabel: 'Type',
-    dueLabel: 'When',
-    kind: { followUp: 'Follow up', call: 'Call', send: 'Send', other: 'Other' },
   },
   blocked: {
     name: 'Add a name, so you can find them again.',
