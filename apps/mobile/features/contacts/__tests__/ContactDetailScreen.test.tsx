@@ -39,6 +39,15 @@ describe('calling', () => {
   });
 });
 
+it('adds a task for the person', async () => {
+  const app = await renderWithLena();
+
+  await pressButton(app.user, 'Add task');
+  await pressButton(app.user, 'Save');
+
+  await expectServerRecords(app, 'task', [{ contactId: LENA.id, state: 'open' }]);
+});
+
 it('shows no age for a birthday without a year', async () => {
   await renderWithLena({ fields: { birthday: { month: 11, day: 3 } } });
 

@@ -41,20 +41,22 @@ function getEmailKey(email: string): string {
   return foldText(email.trim());
 }
 
-function listKeys(identity: Identity, reason: DuplicateReason): string[] {
+function listKeys(identity: Identity): Record<DuplicateReason, string[]> {
   const { deviceContactId, emails = [], phones = [] } = identity;
-  const listValues = {
-    deviceContactId: () => [deviceContactId],
-    email: () => emails.map(getEmailKey),
-    phone: () => phones.map(getPhoneSuffix),
-    name: () => [getCachedNameWords(identity).join(' ')],
-  }[reason];
-  return listValues().flatMap((value) => (value ? `${reason}:${value}` : []));
+  return {
+    deviceContactId: [deviceContactId ?? ''],
+    email: emails.map(getEmailKey),
+    phone: phones.map(getPhoneSuffix),
+    name: [getCachedNameWords(identity).join(' ')],
+  };
 }
 
-export function addToDuplicateIndex(index: DuplicateIndex, contact: Contact): void {
-  for (const key of DUPLICATE_REASONS.flatMap((reason) => listKeys(contact, reason))) {
-    getOrCreate(index.contactsByKey, key, () => []).push(contact);
+export function addToDuplicateIndex({ contactsByKey }: DuplicateIndex, contact: Contact): void {
+  const keys = listKeys(contact);
+  for (const reason of DUPLICATE_REASONS) {
+    for (const key of keys[reason]) {
+      if (key !== '') getOrCreate(contactsByKey, `${reason}:${key}`, () => []).push(contact);
+    }
   }
 }
 
@@ -71,9 +73,10 @@ export function findDuplicates({ contactsByKey, regionCode }: DuplicateIndex, id
     return contact.phones.some((phone) => identity.phones?.some((other) => isSamePhone(phone, other, regionCode)));
   }
 
+  const keys = listKeys(identity);
   const duplicatesById = new Map<string, Duplicate>();
   for (const reason of DUPLICATE_REASONS) {
-    for (const contact of listKeys(identity, reason).flatMap((key) => contactsByKey.get(key) ?? [])) {
+    for (const contact of keys[reason].flatMap((key) => contactsByKey.get(`${reason}:${key}`) ?? [])) {
       if (duplicatesById.has(contact.id) || (reason === 'phone' && !sharesPhone(contact))) continue;
       duplicatesById.set(contact.id, { contact, reason });
     }
