@@ -29,8 +29,16 @@ interface CompletionBody {
   error?: unknown;
 }
 
-/** Its own instance, so that it never carries the session token. Only the fetch adapter honors `maxRedirects`. */
-const providerHttp = create({ adapter: 'fetch', maxRedirects: 0, validateStatus: null });
+/**
+ * Its own instance, so that it never carries the session token. Only the fetch adapter honors `maxRedirects`, and
+ * React Native's `Request` drops the redirect mode, so `fetchOptions` passes it to `fetch` directly.
+ */
+const providerHttp = create({
+  adapter: 'fetch',
+  maxRedirects: 0,
+  fetchOptions: { redirect: 'manual' },
+  validateStatus: null,
+});
 
 /** Providers disagree on status codes: a wrong key or model can be a 400, 404 or 200, named only in the error's text. */
 function classifyFailure(status: number, body: unknown): ProviderFailure {

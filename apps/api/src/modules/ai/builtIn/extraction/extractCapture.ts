@@ -1,25 +1,24 @@
 import type { ExtractCaptureInput, ExtractCaptureOutput } from '../../schemas';
-import { parseDueDate } from '../text/dates';
+
 import { findBirthdayClause } from './birthday';
-import { getSubject, splitClauses } from './clauses';
+import { type Clause, splitClauses } from './clauses';
 import { findCompany } from './company';
 import { findEmail, findPhone } from './contactDetails';
 import { findName } from './name';
-import { findNeeds } from './needs';
+import { findNeeds, type Need } from './needs';
 import { getSpanLine, getSpanText, type Note, parseNote, type Span } from './note';
 import { findFamilyLocation, findHomeCity } from './places';
-import { formatProperNoun } from './properNouns';
+import { formatProperNoun } from './words';
 import { findRole } from './role';
-import { findTaskClauses, type TaskClause } from './task';
+import { findTaskClauses } from './task';
+import { selectTask } from './taskFields';
 
-function buildTask(note: Note, clause: TaskClause, input: ExtractCaptureInput): ExtractCaptureOutput['task'] {
-  const title = getSpanLine(note, { start: clause.titleStart, end: clause.end });
-  if (!title) return undefined;
-  return {
-    kind: clause.kind,
-    title: title.replace(/^[a-zäöü]/, (letter) => letter.toUpperCase()),
-    dueAt: parseDueDate(note.tokens.slice(clause.start, clause.end), input.capturedAt, input.timeZone),
-  };
+/** In "needs a designer, a lawyer", the clause "a lawyer" does not describe the contact. */
+function removeNeedContinuations(clauses: Clause[], needs: Need[]): Clause[] {
+  const needIndexes = new Set(
+    needs.flatMap(({ start, end }) => Array.from({ length: end - start }, (_item, offset) => start + offset)),
+  );
+  return clauses.filter((clause) => clause.kind !== 'plain' || !needIndexes.has(clause.start));
 }
 
 function listSentences(note: Note, spans: Span[]): string[] {
@@ -34,18 +33,15 @@ export function extractCapture(input: ExtractCaptureInput): ExtractCaptureOutput
   const taskClauses = findTaskClauses(note, name);
 
   const clauses = splitClauses(note, name, birthdayClause ? [...taskClauses, birthdayClause] : taskClauses);
-  const { needs, otherClauses } = findNeeds(note, clauses, name);
-  const contactClauses = otherClauses.filter(
-    (clause, index) => getSubject(note, clause, otherClauses[index - 1]) === 'contact',
-  );
-  const role = findRole(note, contactClauses, name);
-  const company = findCompany(note, contactClauses, name, role);
-  const homeCity = findHomeCity(note, otherClauses, needs, { name, role, company });
-  const familyLocation = findFamilyLocation(note, otherClauses);
+  const needs = findNeeds(note, clauses, name);
+  const descriptions = removeNeedContinuations(clauses, needs);
+  const role = findRole(note, descriptions, name);
+  const company = findCompany(note, descriptions, name, role);
+  const homeCity = findHomeCity(note, descriptions, needs, { name, role, company });
+  const familyLocation = findFamilyLocation(note, descriptions);
 
   const seeks = needs.filter((need) => need.kind === 'seek');
-  const offers = needs.filter((need) => need.kind === 'offer' && !(company && need.start + 1 === company.start));
-  const tasks = taskClauses.slice(0, 3).map((clause) => buildTask(note, clause, input));
+  const offers = needs.filter((need) => need.kind === 'offer');
 
   return {
     person: {
@@ -62,6 +58,6 @@ export function extractCapture(input: ExtractCaptureInput): ExtractCaptureOutput
       phone: findPhone(note),
       email: findEmail(note),
     },
-    task: tasks.find((task) => task?.dueAt) ?? tasks[0],
+    task: selectTask(note, taskClauses, name, input),
   };
 }

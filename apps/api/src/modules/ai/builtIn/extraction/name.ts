@@ -1,144 +1,137 @@
-import { isBoundary, isCapitalized, isSentenceEnd, isWord } from '../text/tokens';
+import { isDateToken } from '../text/dates';
+import { isBoundary, skipTokensBackward, type Token } from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
-import { CLAUSE_CUES } from '../vocabulary/clauseCues';
-import { FIRST_NAMES } from '../vocabulary/firstNames';
-import { AUXILIARIES, DETERMINERS, INDEFINITE_ARTICLES } from '../vocabulary/grammar';
+import { CLAUSE_CUES, MANAGEMENT_VERBS } from '../vocabulary/clauseCues';
+import { DATE_CONNECTORS } from '../vocabulary/dates';
 import {
-  AMBIGUOUS_PARTICLES,
-  CUES_AFTER_NAME,
-  CUES_BEFORE_NAME,
-  HONORIFICS,
-  NAME_PARTICLES,
-  NAME_SUFFIXES,
-  NOTE_OPENERS,
-} from '../vocabulary/nameCues';
+  AUXILIARIES,
+  CONJUNCTIONS,
+  DETERMINERS,
+  DISCOURSE_WORDS,
+  INDEFINITE_ARTICLES,
+  NAME_ARTICLES,
+} from '../vocabulary/grammar';
+import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS, NOTE_OPENERS, POSSESSED_NOUNS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, VENUE_WORDS } from '../vocabulary/organizations';
-import { ROLE_NOUNS } from '../vocabulary/professions';
-import { TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
+import { CLAUSE_FINAL_TASK_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
+import { isFirstName, readNameCandidate } from './nameCandidates';
 import type { Note, Span } from './note';
-import { isFunctionWord, isOrdinaryWord, isProperNoun } from './properNouns';
+import { isFunctionWord } from './words';
 import { matchRoleNoun } from './roleNouns';
 
-const MAX_CASED_PART_COUNT = 4;
 const MIN_NAME_SCORE = 3;
+const MAX_HONORIFIC_COUNT = 3;
+const NEED_DISTANCE = 5;
 
-function isFirstName({ tokens }: Note, index: number): boolean {
-  const key = tokens[index]?.key.split('-')[0];
-  return key !== undefined && FIRST_NAMES.hasWord({ key });
+function findContentStart(tokens: Token[]): number {
+  let index = 0;
+  for (;;) {
+    const next = DISCOURSE_WORDS.skipPhrases(tokens, NOTE_OPENERS.skipPhrases(tokens, index));
+    if (next === index) return index;
+    index = next;
+  }
 }
 
-function isInitial({ tokens }: Note, index: number): boolean {
-  return /^\p{Lu}\.$/u.test(tokens[index]?.text ?? '');
+/** Returns the index of the article or first honorific before the name at `start`. */
+function findLeadIndex(tokens: Token[], start: number): number {
+  const index = skipTokensBackward(tokens, start, (token, next) => {
+    return start - next <= MAX_HONORIFIC_COUNT && HONORIFICS.hasWord(token);
+  });
+  return NAME_ARTICLES.hasWord(tokens[index - 1]) ? index - 1 : index;
 }
 
-function canStartName(note: Note, index: number): boolean {
+function hasPredicate(tokens: Token[], end: number): boolean {
+  const start = tokens[end]?.key === ',' ? end + 1 : end;
+  return [AUXILIARIES, CLAUSE_CUES, MANAGEMENT_VERBS].some((table) => table.matchAt(tokens, start));
+}
+
+/** A person is the object of "call"; the object of "send" is as often a thing. */
+function getTaskObjectWeight(note: Note, span: Span, leadIndex: number): number {
   const { tokens } = note;
-  const token = tokens[index];
-  if (!isWord(token) || HONORIFICS.hasWord(token)) return false;
-  if (HONORIFICS.hasWord(tokens[index - 1]) && isProperNoun(note, index)) return true;
-  // A given name that is also an ordinary word ("Will", "Jan", "May") needs a surname or a cue.
-  if (isFirstName(note, index) && isOrdinaryWord(token)) {
-    const isMarked = isProperNoun(note, index + 1) || CUES_BEFORE_NAME.matchBefore(tokens, index)?.value === 'contact';
-    return (isMarked || index === 0) && (isCapitalized(token) || !note.isCased || !isFunctionWord(token));
-  }
-  if (isFirstName(note, index) || isInitial(note, index)) return true;
-  return isProperNoun(note, index) && !matchRoleNoun(tokens, index) && !VENUE_WORDS.hasWord(token);
+  const verb =
+    TASK_PHRASES.matchBefore(tokens, leadIndex) ??
+    TASK_VERBS.matchBefore(tokens, leadIndex) ??
+    CLAUSE_FINAL_TASK_VERBS.matchAt(tokens, span.end);
+  if (!verb) return 0;
+  const takesPerson = verb.value === 'call' || verb.value === 'followUp';
+  if (takesPerson) return 3;
+  if (verb.end !== leadIndex) return 0;
+  return note.isCased ? 3 : 2;
 }
 
-/** A capitalized surname may be an ordinary word or a profession: "Emma Baker", "Tom Long". */
-function canContinueName(note: Note, index: number, partCount: number): boolean {
+/** "Dave's accountant" and "Maya's party" are not about Dave or Maya, unless nobody else is named. */
+function isPossessor(tokens: Token[], end: number): boolean {
+  if (tokens[end]?.key !== "'s") return false;
+  const isRelative = CLAUSE_CUES.matchAt(tokens, end + 1)?.value === 'family';
+  const isPossessed = POSSESSED_NOUNS.hasWord(tokens[end + 1]) || VENUE_WORDS.hasWord(tokens[end + 1]);
+  return isRelative || isPossessed || matchRoleNoun(tokens, end + 1) !== undefined;
+}
+
+/** True for the words of a need: "sells garden furniture", "sucht Social Media Hilfe". */
+function isInNeed(tokens: Token[], leadIndex: number): boolean {
+  const start = skipTokensBackward(tokens, leadIndex, (token, index) => {
+    return leadIndex - index <= NEED_DISTANCE && (!isBoundary(token) || token.key === ':');
+  });
+  const kind = CLAUSE_CUES.matchAll(tokens.slice(start, leadIndex)).at(-1)?.value;
+  return (kind === 'seek' || kind === 'offer') && !CONJUNCTIONS.hasWord(tokens[leadIndex - 1]);
+}
+
+/** True for a common noun ("a florist", "the Messe"), a date ("on 3 May"), a city or a company. */
+function isOtherNoun(note: Note, { start, end }: Span): boolean {
   const { tokens } = note;
-  const token = tokens[index];
-  if (!isWord(token) || (partCount > 1 && matchRoleNoun(tokens, index))) return false;
-  if (/^\p{Lu}{2,4}$/u.test(token.text) && ROLE_NOUNS.hasWord(token)) return false;
-  if (note.isCased && isCapitalized(tokens[index - 1]) === isCapitalized(token) && isCapitalized(token)) {
-    const isSurname = partCount === 1 && token.key !== 'i' && !CLAUSE_CUES.hasWord(token);
-    return partCount < MAX_CASED_PART_COUNT && (isSurname || isProperNoun(note, index));
-  }
-  const isLowercaseName = !note.isCased || !isCapitalized(tokens[index - 1]);
-  const hasRoom = partCount === 1 || (partCount === 2 && isFirstName(note, index - 1) && !CITIES.hasWord(token));
-  const isRole = matchRoleNoun(tokens, index) !== undefined && !startsPredicate(note, index + 1);
-  return isLowercaseName && hasRoom && !isRole && isProperNoun({ ...note, isCased: false }, index);
-}
+  const previous = tokens[start - 1];
+  const words = tokens.slice(start, end);
+  if (words.every(isDateToken) && (DATE_CONNECTORS.hasWord(previous) || isDateToken(previous))) return true;
+  if (isFirstName(note, start)) return INDEFINITE_ARTICLES.hasWord(previous);
 
-function startsPredicate({ tokens }: Note, index: number): boolean {
-  return AUXILIARIES.hasWord(tokens[index]) || CUES_AFTER_NAME.hasWord(tokens[index]);
-}
-
-/** Returns the index of the surname after particles such as "van der", or `index` when there is none. */
-function skipParticles(note: Note, index: number, partCount: number): number {
-  const surnameIndex = NAME_PARTICLES.skipPhrases(note.tokens.slice(0, index + 2), index);
-  const isAmbiguous = AMBIGUOUS_PARTICLES.hasWord(note.tokens[index]);
-  const isArticle = DETERMINERS.hasWord(note.tokens[index]) || DETERMINERS.hasWord(note.tokens[surnameIndex - 1]);
-  if (isAmbiguous && (partCount > 1 || (isArticle && !note.isCased))) return index;
-  return isProperNoun(note, surnameIndex) ? surnameIndex : index;
-}
-
-function readName(note: Note, start: number): Span {
-  let end = start + 1;
-  for (let partCount = 1; partCount <= MAX_CASED_PART_COUNT; partCount += 1) {
-    const surnameIndex = skipParticles(note, end, partCount);
-    if (NAME_SUFFIXES.hasWord(note.tokens[end])) return { start, end: end + 1 };
-    if (surnameIndex === end && !canContinueName(note, end, partCount)) break;
-    end = surnameIndex + 1;
-  }
-  return { start, end };
-}
-
-function skipTitlesBackward({ tokens }: Note, start: number): number {
-  let index = start;
-  while (start - index < 3 && HONORIFICS.hasWord(tokens[index - 1])) index -= 1;
-  // Spoken German puts an article before a name: "mit dem Florian".
-  return ['der', 'die', 'den', 'dem'].includes(tokens[index - 1]?.key ?? '') ? index - 1 : index;
+  const isSpokenName = NAME_ARTICLES.hasWord(previous) && (words.length > 1 || !note.isCased);
+  if (DETERMINERS.hasWord(previous) && !isSpokenName) return true;
+  const isOrganization = words.some((word) => COMPANY_SUFFIXES.hasWord(word) || VENUE_WORDS.hasWord(word));
+  return isOrganization || CITIES.matchAt(tokens, start)?.end === end;
 }
 
 /** Sums the evidence that `span` names the person whom the note is about. */
 function scoreName(note: Note, span: Span, contentStart: number): number {
   const { tokens } = note;
-  const words = tokens.slice(span.start, span.end);
-  const leadIndex = skipTitlesBackward(note, span.start);
+  const leadIndex = findLeadIndex(tokens, span.start);
   const cueBefore = CUES_BEFORE_NAME.matchBefore(tokens, leadIndex)?.value;
   const cueAfter = CUES_AFTER_NAME.matchAt(tokens, span.end)?.value;
   const hasFirstName = isFirstName(note, span.start);
-  const hasHonorific = HONORIFICS.hasWord(tokens[span.start - 1]);
-  const isTaskObject = [TASK_VERBS, TASK_PHRASES].some((table) => table.matchBefore(tokens, leadIndex));
-  const isSubject =
-    (leadIndex <= contentStart || isSentenceEnd(tokens[leadIndex - 1])) &&
-    (isBoundary(tokens[span.end]) || isFunctionWord(tokens[span.end]) || !!CLAUSE_CUES.matchAt(tokens, span.end));
-  const previous = tokens[span.start - 1];
-  const isCommonNoun = hasFirstName
-    ? INDEFINITE_ARTICLES.hasWord(previous)
-    : DETERMINERS.hasWord(previous) && words.length === 1;
+  const isFirst = leadIndex <= contentStart;
+  const isSubject = hasPredicate(tokens, span.end);
+  const taskObjectWeight = getTaskObjectWeight(note, span, leadIndex);
 
   const evidence: [isPresent: boolean, weight: number][] = [
     [hasFirstName, 3],
-    [hasHonorific, 4],
-    [words.length > 1, note.isCased ? 2 : 1],
+    [HONORIFICS.hasWord(tokens[span.start - 1]), 4],
+    [span.end - span.start > 1, note.isCased ? 3 : 1],
     [cueBefore === 'contact' || cueAfter === 'contact', 3],
-    [isTaskObject, note.isCased ? 3 : 1],
-    [leadIndex <= contentStart, 2],
-    [isSubject, 1],
-    [cueBefore === 'referrer' || cueAfter === 'referrer', -5],
-    [cueBefore === 'organization', hasFirstName ? -2 : -4],
-    [isCommonNoun, -4],
-    [!hasFirstName && CITIES.matchAt(tokens, span.start)?.end === span.end, -4],
-    [words.some((word) => COMPANY_SUFFIXES.hasWord(word) || VENUE_WORDS.hasWord(word)), -3],
+    [taskObjectWeight > 0, taskObjectWeight],
+    [isFirst, 2],
+    [isSubject, 2],
+    [!isSubject && (isBoundary(tokens[span.end]) || (isFirst && isFunctionWord(tokens[span.end]))), 1],
+    [cueBefore === 'referrer' || cueAfter === 'referrer', -6],
+    [cueBefore === 'organization' && taskObjectWeight < 3, hasFirstName ? -2 : -5],
+    [isPossessor(tokens, span.end), -4],
+    [cueBefore !== 'contact' && taskObjectWeight === 0 && isInNeed(tokens, leadIndex), -4],
+    [isOtherNoun(note, span), -5],
   ];
   return evidence.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
 }
 
-/** Returns the best supported name, without honorifics. Of equally supported names, the first wins. */
+/** Returns the best supported name, without honorifics. */
 export function findName(note: Note): Span | undefined {
-  const contentStart = NOTE_OPENERS.skipPhrases(note.tokens, 0);
+  const contentStart = findContentStart(note.tokens);
   let best: { span?: Span; score: number } = { score: MIN_NAME_SCORE - 1 };
 
   for (let index = 0; index < note.tokens.length; index += 1) {
-    if (!canStartName(note, index)) continue;
-    const span = readName(note, index);
+    const span = readNameCandidate(note, index);
+    if (!span) continue;
     // The person whom a note is about tends to be named before anyone else.
     const score = scoreName(note, span, contentStart) - (best.span ? 1 : 0);
     if (score > best.score) best = { span, score };
-    if (isFirstName(note, index) || !isFirstName(note, index + 1) || note.isCased) index = span.end - 1;
+    // A rejected candidate may end in a name: "in Hannover Özlem Yıldırım getroffen".
+    if (isFirstName(note, index) || best.span === span) index = span.end - 1;
   }
   return best.span;
 }

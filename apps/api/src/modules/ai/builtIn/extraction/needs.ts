@@ -1,142 +1,111 @@
-import { isBoundary, isSentenceEnd, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
-import { CITIES } from '../vocabulary/cities';
-import {
-  CONJUNCTIONS,
-  DETERMINERS,
-  INDEFINITE_ARTICLES,
-  NEGATIONS,
-  OBJECT_PRONOUNS,
-  RELATIVE_PRONOUNS,
-} from '../vocabulary/grammar';
-import { type Clause, getSubject, isLinkWord, isNeedClause } from './clauses';
+import { isBoundary, isCapitalized, isSentenceEnd, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
+import { AVAILABILITY_WORDS } from '../vocabulary/clauseCues';
+import { AUXILIARIES, CONJUNCTIONS, INDEFINITE_ARTICLES, NEGATIONS, RELATIVE_PRONOUNS } from '../vocabulary/grammar';
+import { type Clause, isNeedClause } from './clauses';
+import { continuesNeed, splitList } from './needLists';
 import { isInSpan, type Note, type Span } from './note';
-import { isFunctionWord, isOrdinaryWord } from './properNouns';
+import { isFunctionWord, isLinkWord, isOrdinaryWord } from './words';
+import { isService } from './roleNouns';
 
-export interface NeedClause extends Span {
+export interface Need extends Span {
   kind: 'seek' | 'offer';
 }
 
 const NEGATION_DISTANCE = 3;
-const MAX_LIST_ITEM_LENGTH = 6;
-const LIST_MARKS = [',', '+', 'sowie', 'plus'];
+const MAX_BARE_OFFER_LENGTH = 3;
 
-function hasContent(tokens: Token[]): boolean {
-  return tokens.some((token) => !isBoundary(token) && !isFunctionWord(token));
+function hasContent(tokens: Token[], { start, end }: Span): boolean {
+  return tokens.slice(start, end).some((token) => !isBoundary(token) && !isFunctionWord(token));
 }
 
-function isNegated({ tokens }: Note, clause: Clause): boolean {
+/** True for "isn't looking for…", "needs no…" and "sucht die Wohnung nicht mehr". */
+function isNegated(tokens: Token[], clause: Clause): boolean {
   const leadStart = skipTokensBackward(tokens, clause.start, (token, index) => {
     const isLink = isLinkWord(token) && !CONJUNCTIONS.hasWord(token);
     return clause.start - index <= NEGATION_DISTANCE && (isLink || NEGATIONS.hasWord(token));
   });
   const body = tokens.slice(clause.bodyStart, clause.end);
-  const firstContent = body.find((token) => !isLinkWord(token));
-  const endsNegated = body.some((token, index) => token.key === 'nicht' && body[index + 1]?.key === 'mehr');
-  return (
-    endsNegated || [...tokens.slice(leadStart, clause.start), firstContent].some((token) => NEGATIONS.hasWord(token))
-  );
+  const words = [...tokens.slice(leadStart, clause.start), body.find((token) => !isLinkWord(token))];
+  const hasEnded = body.some((token, index) => NEGATIONS.hasWord(token) && body[index + 1]?.key === 'mehr');
+  return hasEnded || words.some((token) => NEGATIONS.hasWord(token));
 }
 
-function trimEnd({ tokens }: Note, span: Span): number {
-  return skipTokensBackward(tokens, span.end, (token, index) => {
-    const isDangling =
-      isLinkWord(token) || NEGATIONS.hasWord(token) || (DETERMINERS.hasWord(token) && token.key !== 'an');
-    return index > span.start && (isDangling || token.key === ',');
-  });
+/** "sucht keine Wohnung mehr, sondern einen Kitaplatz" shares the cue of the clause before. */
+function readContrastNeed(tokens: Token[], clause: Clause, before: Clause | undefined): Need | undefined {
+  if (!isNeedClause(before) || before.subject !== 'contact' || isSentenceEnd(tokens[clause.start - 1]))
+    return undefined;
+  const start = skipTokens(tokens, clause.bodyStart, isLinkWord);
+  const isBut = clause.kind === 'aside' && CONJUNCTIONS.hasWord(tokens[clause.start]);
+  const isNounPhrase =
+    INDEFINITE_ARTICLES.hasWord(tokens[start]) || (isNegated(tokens, before) && !isOrdinaryWord(tokens[start]));
+  const isContrast = clause.kind === 'contrast' || (isBut && isNounPhrase);
+  return isContrast && start < clause.end ? { kind: before.kind, start, end: clause.end } : undefined;
 }
 
-/** After a comma, a short phrase continues a list, and a German relative clause describes the need's object. */
-function continuesNeed(note: Note, need: Span, next: Clause, name: Span | undefined): boolean {
-  const { tokens } = note;
-  const words = tokens.slice(next.start, next.end);
-  if (tokens[need.end]?.key !== ',' || next.start !== need.end + 1 || isInSpan(name, next.start)) return false;
-  if (next.kind === 'plain' && RELATIVE_PRONOUNS.hasWord(words[0])) return true;
-  if (next.kind !== 'plain' || CITIES.matchAt(tokens, next.start)?.end === next.end) return false;
-
-  const itemStart = CONJUNCTIONS.hasWord(words[0]) ? 1 : 0;
-  const startsWithNoun = INDEFINITE_ARTICLES.hasWord(words[itemStart]) || !isOrdinaryWord(words[itemStart]);
-  const isShort = words.length <= MAX_LIST_ITEM_LENGTH || words.some((word) => CONJUNCTIONS.hasWord(word));
-  return startsWithNoun && isShort && !words.some((word) => /^[+\d]{4}|@/.test(word.key));
+/** Shorthand states an offer without a verb: "SEO audits", "spare desks". */
+function readBareOffer(tokens: Token[], { kind, start, end }: Clause): Need | undefined {
+  if (kind !== 'plain' || start === 0 || end - start > MAX_BARE_OFFER_LENGTH) return undefined;
+  const words = tokens.slice(start, end);
+  const isCompanyName = words.length > 1 && words.every(isCapitalized);
+  const isOffer = isService(words.at(-1)) || (AVAILABILITY_WORDS.hasWord(words[0]) && words.length > 1);
+  return isOffer && !isCompanyName && !words.some(isFunctionWord) ? { kind: 'offer', start, end } : undefined;
 }
 
 /** A German relative clause ends in its verb: "der eine Werkstatt sucht". */
-function findObjectBeforeVerb({ tokens }: Note, clause: Clause, previous: Clause | undefined): number | undefined {
-  if (previous?.end !== clause.start || !['plain', 'contactSubject'].includes(previous.kind)) return undefined;
-  const words = tokens.slice(previous.start, previous.end);
-  const pronounOffset = words.findLastIndex(
-    (word, offset) => RELATIVE_PRONOUNS.hasWord(word) && offset < words.length - 1,
-  );
-  if (pronounOffset >= 0) return previous.start + pronounOffset + 1;
-  return previous.kind === 'contactSubject' ? previous.bodyStart : undefined;
+function findObjectBeforeVerb(tokens: Token[], { previous }: Clause): Span | undefined {
+  if (previous?.kind !== 'plain' && previous?.kind !== 'contactSubject') return undefined;
+  const words = tokens.slice(previous.bodyStart, previous.end);
+  const leadOffset = words.findLastIndex((word) => RELATIVE_PRONOUNS.hasWord(word) || word.key === 'und');
+  if (leadOffset < 0 && previous.kind === 'plain') return undefined;
+
+  const object = { start: previous.bodyStart + leadOffset + 1, end: previous.end };
+  const isStated = hasContent(tokens, object) && !words.slice(leadOffset + 1).some((word) => NEGATIONS.hasWord(word));
+  return isStated ? object : undefined;
 }
 
-/** Splits "a lawyer, a designer and an office" into one span per item, so that each need has one topic. */
-function splitList(note: Note, need: NeedClause): NeedClause[] {
+/** The object precedes the cue: "flat needed", "Raum gesucht", "is job hunting". */
+function readTrailingSeek(tokens: Token[], { kind, previous, start: cueStart, bodyStart }: Clause): Need | undefined {
+  if (kind !== 'trailingSeek' || !previous || isNeedClause(previous)) return undefined;
+  const words = tokens.slice(previous.bodyStart, cueStart);
+  const start =
+    previous.bodyStart + words.findLastIndex((word) => AUXILIARIES.hasWord(word) || CONJUNCTIONS.hasWord(word)) + 1;
+  const isStated = hasContent(tokens, { start, end: cueStart }) && !words.some((word) => NEGATIONS.hasWord(word));
+  return isStated ? { kind: 'seek', start, end: bodyStart } : undefined;
+}
+
+function readCuedNeed(tokens: Token[], clause: Clause): Need | undefined {
+  if (!isNeedClause(clause) || clause.subject !== 'contact' || isNegated(tokens, clause)) return undefined;
+
+  const { kind, bodyStart, end } = clause;
+  if (hasContent(tokens, { start: bodyStart, end })) {
+    // A contraction needs its pronoun: "he'd like…".
+    const isContraction = clause.start > 0 && tokens[clause.start]?.key.startsWith("'");
+    return { kind, start: isContraction ? clause.start - 1 : clause.start, end };
+  }
+  const object = findObjectBeforeVerb(tokens, clause);
+  return object && { kind, start: object.start, end: bodyStart };
+}
+
+/** Returns the contact's seeks and offers, in the order of the text. */
+export function findNeeds(note: Note, clauses: Clause[], name: Span | undefined): Need[] {
   const { tokens } = note;
-  const items: NeedClause[] = [];
-  let start = need.start;
-  for (let index = need.start + 2; index < need.end - 1; index += 1) {
-    const token = tokens[index];
-    if (RELATIVE_PRONOUNS.hasWord(token) || RELATIVE_PRONOUNS.hasWord(tokens[index + 1])) break;
-    const itemStart = skipTokens(tokens, index + 1, (word, next) => next < need.end - 1 && isLinkWord(word));
-    const startsItem = ['and', 'und'].includes(token?.key ?? '') && INDEFINITE_ARTICLES.hasWord(tokens[itemStart]);
-    if (!startsItem && !LIST_MARKS.includes(token?.key ?? '')) continue;
-    items.push({ ...need, start, end: index });
-    start = itemStart;
-    index = itemStart;
-  }
-  return [...items, { ...need, start }].map((item) => ({ ...item, end: trimEnd(note, item) }));
-}
-
-function readNeed(note: Note, clause: Clause, previous: Clause | undefined): NeedClause | undefined {
-  const { tokens } = note;
-  // "sucht keine Wohnung mehr, sondern einen Kitaplatz" continues the negated need.
-  if (clause.kind === 'contrast' && isNeedClause(previous) && !isSentenceEnd(tokens[clause.start - 1])) {
-    return { kind: previous.kind, start: skipTokens(tokens, clause.bodyStart, isLinkWord), end: clause.end };
-  }
-  if (!isNeedClause(clause) || getSubject(note, clause, previous) !== 'contact' || isNegated(note, clause)) {
-    return undefined;
-  }
-
-  const body = tokens.slice(clause.bodyStart, clause.end);
-  if (hasContent(body.filter((token) => !OBJECT_PRONOUNS.hasWord(token) && token.key !== 'me'))) {
-    return { kind: clause.kind, start: clause.start, end: clause.end };
-  }
-  const start = findObjectBeforeVerb(note, clause, previous);
-  const object = tokens.slice(start ?? clause.start, clause.start);
-  const isStated = hasContent(object) && !object.some((token) => NEGATIONS.hasWord(token));
-  return start !== undefined && isStated ? { kind: clause.kind, start, end: clause.bodyStart } : undefined;
-}
-
-/** Returns the contact's seeks and offers, and the clauses that are left to describe the person. */
-export function findNeeds(
-  note: Note,
-  clauses: Clause[],
-  name: Span | undefined,
-): { needs: NeedClause[]; otherClauses: Clause[] } {
-  const needs: NeedClause[] = [];
-  const needClauses = new Set<Clause | undefined>();
+  const needs: Need[] = [];
 
   for (const [index, clause] of clauses.entries()) {
-    const previous = clauses[index - 1];
     const lastNeed = needs.at(-1);
-    const endsRelativeClause =
-      lastNeed?.end === clause.start && previous?.kind === 'plain' && clause.bodyStart === clause.end;
-    if (lastNeed && (endsRelativeClause || continuesNeed(note, lastNeed, clause, name))) {
+    if (lastNeed && !isInSpan(name, clause.start) && continuesNeed(note, lastNeed, clause)) {
       lastNeed.end = clause.end;
-      needClauses.add(clause);
       continue;
     }
-
-    const need = readNeed(note, clause, previous);
+    const need =
+      readCuedNeed(tokens, clause) ??
+      readTrailingSeek(tokens, clause) ??
+      readContrastNeed(tokens, clause, clauses[index - 1]) ??
+      readBareOffer(tokens, clause);
     if (need) needs.push(need);
-    if (need && need.start < clause.start && need.start - 1 === previous?.start) needClauses.add(previous);
   }
 
-  return {
-    needs: needs
-      .flatMap((need) => splitList(note, need))
-      .filter((need) => hasContent(note.tokens.slice(need.start, need.end))),
-    otherClauses: clauses.filter((clause) => !needClauses.has(clause)),
-  };
+  return needs
+    .flatMap((need) => splitList(note, need).map((item) => ({ ...item, kind: need.kind })))
+    .filter((need) => hasContent(tokens, need));
 }

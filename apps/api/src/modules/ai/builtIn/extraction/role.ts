@@ -1,15 +1,22 @@
-import { isBoundary, isCapitalized, isWord, skipTokens, skipTokensBackward } from '../text/tokens';
+import {
+  hasEnding,
+  isBoundary,
+  isCapitalized,
+  isWord,
+  skipTokens,
+  skipTokensBackward,
+  type Token,
+} from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
-import { CLAUSE_CUES } from '../vocabulary/clauseCues';
 import { DATE_WORDS } from '../vocabulary/dates';
-import { FIRST_NAMES } from '../vocabulary/firstNames';
-import { NEGATIONS } from '../vocabulary/grammar';
+import { CONJUNCTIONS, INDEFINITE_ARTICLES, NEGATIONS, OWNER_POSSESSIVES } from '../vocabulary/grammar';
+import { DEPARTMENT_LINKS, SPECIALITY_LINKS } from '../vocabulary/links';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, DEPARTMENTS, VENUE_WORDS } from '../vocabulary/organizations';
-import { AGENT_ENDINGS, ROLE_ADJECTIVES, ROLE_INTRODUCERS } from '../vocabulary/professions';
+import { AGENT_ENDINGS, ROLE_ADJECTIVES, ROLE_INTRODUCERS, VACANCY_WORDS } from '../vocabulary/professions';
 import type { Clause } from './clauses';
 import { isInSpan, type Note, type Span } from './note';
-import { isFunctionWord, isOrdinaryWord, isProperNoun } from './properNouns';
+import { isFunctionWord, isOrdinaryWord, isProperNoun } from './words';
 import { matchRoleNoun, type RoleKind } from './roleNouns';
 
 export interface Role extends Span {
@@ -17,77 +24,108 @@ export interface Role extends Span {
 }
 
 const MAX_MODIFIER_COUNT = 3;
+const MAX_SPECIALITY_LENGTH = 2;
+const MAX_ROLE_LENGTH = 6;
 const DESCRIBING_KINDS: Clause['kind'][] = ['plain', 'contactSubject', 'ownerSubject', 'identity', 'employer', 'aside'];
+const NON_MODIFIER_TABLES = [ROLE_ADJECTIVES, CUES_BEFORE_NAME, CUES_AFTER_NAME, DATE_WORDS, CITIES];
 
-function findModifierStart(note: Note, headIndex: number, clause: Clause, name: Span | undefined): number {
+function isModifier(token: Token | undefined): boolean {
+  const isOtherWord = isFunctionWord(token) || NON_MODIFIER_TABLES.some((table) => table.hasWord(token));
+  return /^[\p{L}\d]/u.test(token?.key ?? '') && !isOtherWord;
+}
+
+function findModifierStart(tokens: Token[], headIndex: number, clause: Clause, name: Span | undefined): number {
+  const start = skipTokensBackward(tokens, headIndex, (token, index) => {
+    const isInRange = index >= clause.bodyStart && headIndex - index <= MAX_MODIFIER_COUNT;
+    return isInRange && !isInSpan(name, index) && isModifier(token);
+  });
+  // "a speech and language therapist"
+  const isPair = start < headIndex && CONJUNCTIONS.hasWord(tokens[start - 1]) && isModifier(tokens[start - 2]);
+  return isPair && INDEFINITE_ARTICLES.hasWord(tokens[start - 3]) ? start - 2 : start;
+}
+
+/** An unlisted agent noun is a profession where only a role can stand: "is a saddler", "Ida Brandt, saddler". */
+function matchAgentNoun(note: Note, phrase: Span, name: Span | undefined): Role | undefined {
   const { tokens } = note;
-  return skipTokensBackward(tokens, headIndex, (token, index) => {
-    if (index < clause.bodyStart || headIndex - index > MAX_MODIFIER_COUNT || isInSpan(name, index)) return false;
-    const isOtherWord = [ROLE_ADJECTIVES, CUES_BEFORE_NAME, CUES_AFTER_NAME, DATE_WORDS, CITIES].some((table) =>
-      table.hasWord(token),
+  const token = tokens[phrase.end - 1];
+  const next = tokens[phrase.end];
+  if (isOrdinaryWord(token) || !hasEnding(token, AGENT_ENDINGS)) return undefined;
+
+  const isApposition = note.isCased && !isCapitalized(token) && name?.end === phrase.start - 1;
+  const isIntroduced = isApposition || ROLE_INTRODUCERS.matchBefore(tokens, phrase.start) !== undefined;
+  return isIntroduced && (isBoundary(next) || isOrdinaryWord(next)) ? { ...phrase, kind: 'profession' } : undefined;
+}
+
+/** "lead designer", "chief risk officer" and "founder and CEO" are one role, whose last noun decides the kind. */
+function extendOverNouns({ tokens }: Note, role: Role): Role {
+  let extended = role;
+  while (extended.end - extended.start < MAX_ROLE_LENGTH) {
+    const linkEnd = CONJUNCTIONS.hasWord(tokens[extended.end]) ? extended.end + 1 : extended.end;
+    const index = DEPARTMENTS.matchAt(tokens, linkEnd)?.end ?? linkEnd;
+    const noun = matchRoleNoun(tokens, index);
+    if (!noun || COMPANY_SUFFIXES.hasWord(tokens[noun.end])) break;
+    extended = { kind: noun.value, start: role.start, end: noun.end };
+  }
+  return extended;
+}
+
+/** Extends a role over its department ("VP Sales") or speciality ("Fachanwalt für Arbeitsrecht"). */
+function extendOverSubject(note: Note, role: Role): Role {
+  const { tokens } = note;
+  const department = DEPARTMENTS.matchAt(tokens, DEPARTMENT_LINKS.skipPhrases(tokens, role.end));
+  const isCompanyName = department && isProperNoun({ ...note, isCased: true }, department.end);
+  if (department && role.kind === 'position' && !isCompanyName) return { ...role, end: department.end };
+
+  const start = role.end + 1;
+  if (!SPECIALITY_LINKS.matchBefore(tokens, start)) return role;
+  const end = skipTokens(tokens, start, (token, index) => {
+    return (
+      index - start < MAX_SPECIALITY_LENGTH && isWord(token) && !isOrdinaryWord(token) && !HONORIFICS.hasWord(token)
     );
-    return /^[\p{L}\d]/u.test(token.key) && !isFunctionWord(token) && !isOtherWord && !token.key.endsWith('-based');
   });
+  return end > start ? { ...role, end } : role;
 }
 
-/** "is a saddler": an unlisted agent noun that ends the phrase after "is a". */
-function matchAgentNoun(note: Note, index: number, modifierStart: number): Role | undefined {
-  const { tokens } = note;
-  const token = tokens[index];
-  const isAgentNoun = isWord(token) && !isOrdinaryWord(token) && AGENT_ENDINGS.some((end) => token.key.endsWith(end));
-  const endsPhrase = isBoundary(tokens[index + 1]) || isOrdinaryWord(tokens[index + 1]);
-  const isIntroduced = ROLE_INTRODUCERS.matchBefore(tokens, modifierStart) && !ROLE_ADJECTIVES.hasWord(token);
-  return isAgentNoun && endsPhrase && isIntroduced ? { kind: 'profession', start: index, end: index + 1 } : undefined;
-}
-
-/** Extends a role over further head words ("lead designer") and a department or speciality ("head of sales"). */
-function extendRole(note: Note, head: Role): Role {
-  const { tokens } = note;
-  const next = matchRoleNoun(tokens, head.end);
-  const isCompanyName =
-    note.isCased && isCapitalized(tokens[head.end]) && COMPANY_SUFFIXES.hasWord(tokens[head.end + 1]);
-  if (next && !isCompanyName && head.end - head.start <= MAX_MODIFIER_COUNT) {
-    return extendRole(note, { kind: next.value, start: head.start, end: next.end });
-  }
-
-  const link = tokens[head.end]?.key ?? '';
-  const department = DEPARTMENTS.matchAt(tokens, ['of', 'für'].includes(link) ? head.end + 1 : head.end);
-  if (department && head.kind === 'position' && !isProperNoun({ ...note, isCased: true }, department.end)) {
-    return { ...head, end: department.end };
-  }
-  const hasSpeciality =
-    link === 'für' || (link === 'of' && ['head', 'professor'].includes(tokens[head.end - 1]?.key ?? ''));
-  if (!hasSpeciality) return head;
-  const end = skipTokens(tokens, head.end + 1, (token, index) => {
-    return index - head.end <= 2 && isWord(token) && !isOrdinaryWord(token) && !CLAUSE_CUES.matchAt(tokens, index);
-  });
-  return end > head.end + 1 ? { ...head, end } : head;
-}
-
-function isOtherUse(note: Note, role: Role, name: Span | undefined): boolean {
-  const { tokens } = note;
+/** True for "Doctor Zhang", "my dentist", "not a lawyer", "is briefing a designer", "CTO roles" and "at the founder meetup". */
+function isOtherUse({ tokens }: Note, role: Role, name: Span | undefined): boolean {
   const lead = tokens.slice(Math.max(0, role.start - 2), role.start);
   const isHonorific = HONORIFICS.hasWord(tokens[role.start]) && name?.start === role.end;
-  const isSomeoneElse = lead.some((token) => ['my', 'our', 'mein', 'meine', 'meinen'].includes(token.key)) && !name;
-  const isEventName =
-    VENUE_WORDS.hasWord(tokens[role.end]) || CUES_BEFORE_NAME.matchBefore(tokens, role.start)?.value === 'organization';
-  const isPersonName = FIRST_NAMES.hasWord(tokens[role.start]) && role.end - role.start > 1;
-  return isHonorific || isSomeoneElse || isEventName || isPersonName || lead.some((token) => NEGATIONS.hasWord(token));
+  const isSomeoneElse =
+    OWNER_POSSESSIVES.hasWord(lead.at(-1)) && name?.start !== role.end && name?.start !== role.end + 1;
+  const isInPlaceName = CUES_BEFORE_NAME.matchBefore(tokens, role.start)?.value === 'organization';
+  const isObjectOfVerb =
+    INDEFINITE_ARTICLES.hasWord(lead[1]) && hasEnding(lead[0], ['ing']) && !isOrdinaryWord(lead[0]);
+  const isModifierOfNoun = VENUE_WORDS.hasWord(tokens[role.end]) || VACANCY_WORDS.hasWord(tokens[role.end]);
+  return (
+    isHonorific ||
+    isObjectOfVerb ||
+    isSomeoneElse ||
+    isInPlaceName ||
+    isModifierOfNoun ||
+    lead.some((token) => NEGATIONS.hasWord(token))
+  );
+}
+
+function readRole(note: Note, headIndex: number, clause: Clause, name: Span | undefined): Role | undefined {
+  const noun = matchRoleNoun(note.tokens, headIndex);
+  const start = findModifierStart(note.tokens, headIndex, clause, name);
+  const head = noun
+    ? { kind: noun.value, start, end: noun.end }
+    : matchAgentNoun(note, { start, end: headIndex + 1 }, name);
+  if (!head) return undefined;
+
+  const role = extendOverSubject(note, extendOverNouns(note, head));
+  if (name && role.start < name.start) role.end = Math.min(role.end, name.start);
+  return isOtherUse(note, role, name) ? undefined : role;
 }
 
 /** Returns the first role in a clause that describes the contact. */
 export function findRole(note: Note, clauses: Clause[], name: Span | undefined): Role | undefined {
-  for (const clause of clauses.filter(({ kind }) => DESCRIBING_KINDS.includes(kind))) {
+  for (const clause of clauses) {
+    if (clause.subject !== 'contact' || !DESCRIBING_KINDS.includes(clause.kind)) continue;
     for (let index = clause.bodyStart; index < clause.end; index += 1) {
-      if (isInSpan(name, index)) continue;
-      const start = findModifierStart(note, index, clause, name);
-      const noun = matchRoleNoun(note.tokens, index);
-      const head = noun ? { kind: noun.value, start: index, end: noun.end } : matchAgentNoun(note, index, start);
-      if (!head) continue;
-
-      const role = { ...extendRole(note, head), start };
-      if (name && role.start < name.start) role.end = Math.min(role.end, name.start);
-      if (!isOtherUse(note, role, name)) return role;
+      const role = isInSpan(name, index) ? undefined : readRole(note, index, clause, name);
+      if (role) return role;
     }
   }
   return undefined;

@@ -1,11 +1,12 @@
-import { isWord, type Token } from '../text/tokens';
+import { hasEnding, isWord, type Token } from '../text/tokens';
 import type { PhraseMatch } from '../text/PhraseTable';
-import { PROFESSION_ENDINGS, ROLE_NOUNS } from '../vocabulary/professions';
+import { POSITION_CONTEXTS, PROFESSION_ENDINGS, ROLE_NOUNS, SERVICE_ENDINGS } from '../vocabulary/professions';
 
 export type RoleKind = 'position' | 'profession';
 
 const MIN_COMPOUND_HEAD_LENGTH = 4;
 const MIN_COMPOUND_MODIFIER_LENGTH = 3;
+const MIN_STEM_LENGTH = 2;
 const MAX_WORD_LENGTH = 40;
 
 function getWordKind(token: Token, key: string): RoleKind | undefined {
@@ -21,15 +22,22 @@ function getCompoundKind(token: Token): RoleKind | undefined {
     const kind = heads.map((head) => getWordKind(token, head)).find(Boolean);
     if (kind) return kind;
   }
-  return PROFESSION_ENDINGS.some((ending) => token.key.endsWith(ending)) ? 'profession' : undefined;
+  const isProfession = PROFESSION_ENDINGS.some((ending) => token.key.slice(MIN_STEM_LENGTH).endsWith(ending));
+  return isProfession ? 'profession' : undefined;
 }
 
 /** Matches the head word of a role at `start`. */
 export function matchRoleNoun(tokens: Token[], start: number): PhraseMatch<RoleKind> | undefined {
   const token = tokens[start];
+  if (POSITION_CONTEXTS.matchAt(tokens, start)) return { value: 'position', start, end: start + 1 };
+
   const listed = ROLE_NOUNS.matchAt(tokens, start);
   if (listed || !isWord(token) || token.key.length > MAX_WORD_LENGTH) return listed;
 
   const value = getCompoundKind(token);
   return value && { value, start, end: start + 1 };
+}
+
+export function isService(token: Token | undefined): boolean {
+  return hasEnding(token, SERVICE_ENDINGS);
 }

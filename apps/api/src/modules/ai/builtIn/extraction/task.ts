@@ -1,12 +1,32 @@
 import type { TaskKind } from '../../schemas';
 import { isDateToken, skipDate } from '../text/dates';
 import type { PhraseMatch } from '../text/PhraseTable';
-import { isBoundary, isSentenceEnd, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
+import { isBoundary, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
-import { BIRTHDAY_CUES, DATE_CONNECTORS } from '../vocabulary/dates';
-import { CONJUNCTIONS, DETERMINERS, DISCOURSE_WORDS, NEGATIONS, OBJECT_PRONOUNS } from '../vocabulary/grammar';
-import { CLAUSE_FINAL_TASK_VERBS, COMMITMENTS, OBLIGATIONS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
+import {
+  AUXILIARIES,
+  CONJUNCTIONS,
+  DETERMINERS,
+  NEGATIONS,
+  OBJECT_PRONOUNS,
+  OWNER_OBJECTS,
+} from '../vocabulary/grammar';
+import { COMMITMENT_LINKS } from '../vocabulary/links';
+import { ROLE_ADJECTIVES } from '../vocabulary/professions';
+import {
+  CLAUSE_FINAL_TASK_VERBS,
+  COMMITMENTS,
+  FUTURE_MARKERS,
+  OBLIGATIONS,
+  REFLEXIVE_TASK_VERBS,
+  TASK_NOUNS,
+  TASK_OBJECTS,
+  TASK_PHRASES,
+  TASK_VERBS,
+} from '../vocabulary/taskCues';
 import { isInSpan, type Note, type Span } from './note';
+import { isFunctionWord } from './words';
+import { findLeadStart, findTaskEnd, MAX_TASK_LENGTH } from './taskBounds';
 
 export interface TaskClause extends Span {
   kind: TaskKind;
@@ -14,107 +34,107 @@ export interface TaskClause extends Span {
   titleStart: number;
 }
 
-const MAX_TASK_LENGTH = 24;
-
-function getCueKind(tokens: Token[], index: number): string | undefined {
-  return CLAUSE_CUES.matchAt(tokens, index)?.value;
+function isDoneToOwner(words: Token[]): boolean {
+  return words.some((word) => OWNER_OBJECTS.hasWord(word)) && !words.some((word) => REFLEXIVE_TASK_VERBS.hasWord(word));
 }
 
-function isPadding(token: Token): boolean {
-  return DISCOURSE_WORDS.hasWord(token) || DATE_CONNECTORS.hasWord(token) || isDateToken(token);
-}
-
-/** True where a statement about the contact begins. "sie" is also the object in "ich soll sie anrufen". */
-function startsStatement(tokens: Token[], index: number): boolean {
-  const kind = getCueKind(tokens, index);
-  if (tokens[index]?.key === 'sie')
-    return getCueKind(tokens, index + 1) !== undefined || tokens[index + 1]?.key === 'ist';
-  const isNoun = DETERMINERS.hasWord(tokens[index - 1]);
-  return kind === 'contactSubject' || (!isNoun && (kind === 'seek' || kind === 'residence'));
-}
-
-function findClauseEnd(tokens: Token[], start: number): number {
-  return skipTokens(tokens, start, (token, index) => {
-    if (index - start >= MAX_TASK_LENGTH || isSentenceEnd(token) || startsStatement(tokens, index)) return false;
-    if (BIRTHDAY_CUES.hasWord(token) && isBoundary(tokens[index - 1])) return false;
-    return !isBoundary(token) || index === start || skipDate(tokens, index + 1) > index + 1;
+/** True for "she will call", "wants to book", "no need to follow up" and "will send me". */
+function isNotOwnersAction(tokens: Token[], verb: Span, leadStart: number, name: Span | undefined): boolean {
+  const subjectEnd = skipTokensBackward(tokens, leadStart, (token, index) => {
+    return leadStart - index <= 2 && AUXILIARIES.hasWord(token);
   });
-}
-
-function findLeadStart(tokens: Token[], end: number): number {
-  return skipTokensBackward(tokens, end, (token, index) => end - index < MAX_TASK_LENGTH && isPadding(token));
-}
-
-/** "Call him", "send deck tomorrow" and "need to book a table" instruct; "a call with Tom" and "she will call" do not. */
-function isInstruction({ tokens }: Note, verb: PhraseMatch<TaskKind>, name: Span | undefined): boolean {
-  const next = tokens[verb.end];
-  const leadStart = findLeadStart(tokens, OBLIGATIONS.matchBefore(tokens, verb.start)?.start ?? verb.start);
+  const cueBefore = CLAUSE_CUES.matchBefore(tokens, subjectEnd)?.value ?? '';
+  const hasNamedSubject = name?.end === subjectEnd && (subjectEnd < leadStart || tokens[leadStart]?.key === 'will');
   const previous = tokens[leadStart - 1];
-  const isPhoneNumberOrAddress = /^(?:[:+]|is|\d{3,}|.+@.+)$/.test(next?.key ?? '');
-  if (next?.key === 'with' && verb.end - verb.start === 1) return false;
-  if (isPhoneNumberOrAddress || DETERMINERS.hasWord(tokens[verb.start - 1])) return false;
-  if (getCueKind(tokens, leadStart - 1) === 'contactSubject' || NEGATIONS.hasWord(previous)) return false;
-  if (previous?.key === 'to' || ['seek', 'offer'].includes(CLAUSE_CUES.matchBefore(tokens, leadStart)?.value ?? '')) {
-    return false;
-  }
-
-  const hasPersonObject = OBJECT_PRONOUNS.hasWord(next) || isInSpan(name, verb.end);
-  const end = findClauseEnd(tokens, verb.end);
-  const hasDate = tokens.slice(leadStart, end).some(isDateToken);
-  if (isBoundary(previous)) return verb.value !== 'other' || hasPersonObject || hasDate || DETERMINERS.hasWord(next);
-  if (CONJUNCTIONS.hasWord(previous) && verb.value === 'other') return hasPersonObject && hasDate;
-  return hasPersonObject || (verb.value !== 'other' && hasDate);
+  if (hasNamedSubject || ['contactSubject', 'seek', 'offer'].includes(cueBefore)) return true;
+  return previous?.key === 'to' || NEGATIONS.hasWord(previous) || isDoneToOwner(tokens.slice(verb.start, verb.end + 1));
 }
 
-function readLeadingVerbTask(note: Note, index: number, name: Span | undefined): TaskClause | undefined {
-  const { tokens } = note;
+/** True for "a call", "call with Tom", "phone: 0171…" and "email is…". */
+function isNoun(tokens: Token[], verb: Span): boolean {
+  const next = tokens[verb.end];
+  const isLabel = /^(?:\+|\d{3,}|.+@.+)$/.test(tokens[next?.key === ':' ? verb.end + 1 : verb.end]?.key ?? '');
+  const isMeeting = verb.end - verb.start === 1 && ['with', 'mit', 'w/'].includes(next?.key ?? '');
+  const isModified = [DETERMINERS, ROLE_ADJECTIVES].some((table) => table.hasWord(tokens[verb.start - 1]));
+  return isLabel || isMeeting || isModified || AUXILIARIES.hasWord(next);
+}
+
+/** The less specific the verb and its position, the more it needs a person or a date to be an instruction. */
+function isInstruction(tokens: Token[], verb: PhraseMatch<TaskKind>, task: Span, name: Span | undefined): boolean {
+  const next = tokens[verb.end];
+  const hasPerson = OBJECT_PRONOUNS.hasWord(next) || isInSpan(name, verb.end);
+  const hasDate = tokens.slice(task.start, task.end).some(isDateToken);
+  const isSpecific = verb.value !== 'other';
+  const previous = tokens[task.start - 1];
+
+  if (isBoundary(previous))
+    return isSpecific || hasPerson || hasDate || isFunctionWord(next) || task.start < verb.start;
+  if (CONJUNCTIONS.hasWord(previous) && !isSpecific) return hasPerson && hasDate;
+  return hasPerson || (hasDate && (isSpecific || DETERMINERS.hasWord(next)));
+}
+
+function readLeadingVerbTask({ tokens }: Note, index: number, name: Span | undefined): TaskClause | undefined {
   const phrase = TASK_PHRASES.matchAt(tokens, index);
   const verb = phrase ?? TASK_VERBS.matchAt(tokens, index);
-  if (!verb || isInSpan(name, index) || NEGATIONS.hasWord(tokens[index - 1])) return undefined;
-  if (!phrase && !isInstruction(note, verb, name)) return undefined;
+  if (!verb || isInSpan(name, index)) return undefined;
 
   const obligationStart = OBLIGATIONS.matchBefore(tokens, index)?.start ?? index;
   const leadStart = findLeadStart(tokens, obligationStart);
+  if (isNotOwnersAction(tokens, verb, leadStart, name)) return undefined;
+
   const start = isBoundary(tokens[leadStart - 1]) ? leadStart : obligationStart;
-  return { kind: verb.value, start, titleStart: index, end: findClauseEnd(tokens, verb.end) };
+  const task = { kind: verb.value, start, titleStart: index, end: findTaskEnd(tokens, verb.end) };
+  return phrase || (!isNoun(tokens, verb) && isInstruction(tokens, verb, task, name)) ? task : undefined;
 }
 
 /** In unpunctuated text, a German instruction begins at its date or pronoun: "sucht ein Büro | morgen anrufen". */
 function readFinalVerbTask({ tokens }: Note, index: number): TaskClause | undefined {
   const verb = CLAUSE_FINAL_TASK_VERBS.matchAt(tokens, index);
-  if (!verb || (DETERMINERS.hasWord(tokens[index - 1]) && !OBJECT_PRONOUNS.hasWord(tokens[index - 1])))
-    return undefined;
+  if (!verb) return undefined;
 
-  const clauseStart = skipTokensBackward(tokens, index, (token, tokenIndex) => {
-    const isCue = getCueKind(tokens, tokenIndex) !== undefined && !OBJECT_PRONOUNS.hasWord(token);
-    return index - tokenIndex < MAX_TASK_LENGTH && !isBoundary(token) && !isCue;
+  const clauseStart = skipTokensBackward(tokens, index, (token, next) => {
+    const isCue = CLAUSE_CUES.matchAt(tokens, next) !== undefined && !OBJECT_PRONOUNS.hasWord(token);
+    return index - next < MAX_TASK_LENGTH && !isBoundary(token) && !isCue && token.key !== 'will';
   });
-  const end = skipDate(tokens, verb.end);
-  if (isBoundary(tokens[clauseStart - 1]))
-    return { kind: verb.value, start: clauseStart, titleStart: clauseStart, end };
-
-  const start = skipTokens(
-    tokens,
-    clauseStart,
-    (token, tokenIndex) =>
-      tokenIndex < index && skipDate(tokens, tokenIndex) === tokenIndex && !OBJECT_PRONOUNS.hasWord(token),
-  );
-  const isContactsVerb = verb.value === 'other' && start === index;
-  return isContactsVerb ? undefined : { kind: verb.value, start, titleStart: start, end };
+  const start = isBoundary(tokens[clauseStart - 1])
+    ? clauseStart
+    : skipTokens(tokens, clauseStart, (token, next) => {
+        return next < index && skipDate(tokens, next) === next && !OBJECT_PRONOUNS.hasWord(token);
+      });
+  const words = tokens.slice(clauseStart, verb.end);
+  const isContactsVerb = verb.value === 'other' && start === index && start > clauseStart;
+  if (isContactsVerb || isDoneToOwner(words) || NEGATIONS.hasWord(tokens[index - 1])) return undefined;
+  return { kind: verb.value, start, titleStart: start, end: skipDate(tokens, verb.end) };
 }
 
 function readCommitmentTask({ tokens }: Note, index: number): TaskClause | undefined {
   const commitment = COMMITMENTS.matchAt(tokens, index);
   if (!commitment) return undefined;
 
-  // German sets the instruction off by a comma: "Erinnere mich daran, Lena anzurufen".
-  const titleStart = skipTokens(tokens, commitment.end, (token) => [',', ':', 'to', 'daran'].includes(token.key));
-  const end = findClauseEnd(tokens, titleStart);
-  if (end === titleStart) return undefined;
+  // German sets the instruction off by a comma: "Erinnere mich morgen daran, Lena anzurufen".
+  const linkStart = skipDate(tokens, commitment.end);
+  const linkEnd = skipTokens(tokens, linkStart, (token) => token.key === ',' || COMMITMENT_LINKS.hasWord(token));
+  const titleStart = linkEnd > linkStart ? linkEnd : commitment.end;
+  const end = findTaskEnd(tokens, titleStart);
+  if (end === titleStart || NEGATIONS.hasWord(tokens[titleStart])) return undefined;
 
   const words = tokens.slice(titleStart, end);
   const kinds = [TASK_PHRASES, CLAUSE_FINAL_TASK_VERBS, TASK_VERBS].map((table) => table.matchAll(words)[0]?.value);
   return { kind: kinds.find(Boolean) ?? 'other', start: findLeadStart(tokens, index), titleStart, end };
+}
+
+function readNounTask({ tokens }: Note, index: number): TaskClause | undefined {
+  const noun = isBoundary(tokens[index - 1]) ? TASK_NOUNS.matchAt(tokens, index) : undefined;
+  if (!noun || !FUTURE_MARKERS.hasWord(tokens[noun.end])) return undefined;
+  const end = skipDate(tokens, noun.end);
+  return end > noun.end && isBoundary(tokens[end])
+    ? { kind: noun.value, start: index, titleStart: index, end }
+    : undefined;
+}
+
+function refineKind({ tokens }: Note, clause: TaskClause): TaskClause {
+  const object = TASK_OBJECTS.matchAll(tokens.slice(clause.titleStart, clause.end))[0];
+  return clause.kind === 'other' && object ? { ...clause, kind: object.value } : clause;
 }
 
 /** Returns the clauses that state something the owner has to do, in the order of the text. */
@@ -122,9 +142,12 @@ export function findTaskClauses(note: Note, name: Span | undefined): TaskClause[
   const clauses: TaskClause[] = [];
   for (let index = 0; index < note.tokens.length; index += 1) {
     const clause =
-      readCommitmentTask(note, index) ?? readLeadingVerbTask(note, index, name) ?? readFinalVerbTask(note, index);
+      readCommitmentTask(note, index) ??
+      readLeadingVerbTask(note, index, name) ??
+      readFinalVerbTask(note, index) ??
+      readNounTask(note, index);
     if (!clause) continue;
-    clauses.push(clause);
+    clauses.push(refineKind(note, clause));
     index = Math.max(index, clause.end - 1);
   }
   return clauses;

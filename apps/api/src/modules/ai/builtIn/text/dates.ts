@@ -1,16 +1,24 @@
 import { TZDate } from '@date-fns/tz';
-import { en as chronoEnglish, type ParsedResult } from 'chrono-node';
-import { format } from 'date-fns';
+import { en as chronoEnglish, type ParsedComponents } from 'chrono-node';
+import { addMonths, addWeeks, endOfMonth, format, isSameDay, isValid, max, setDate, startOfMonth } from 'date-fns';
+import { z } from 'zod';
 
 import { type Birthday, birthdaySchema } from '../../../../core/fields';
-import { DATE_CONNECTORS, DATE_WORDS } from '../vocabulary/dates';
+import { CAPITALIZED_DATE_WORDS, DATE_CONNECTORS, DATE_WORDS, DEADLINE_WORDS } from '../vocabulary/dates';
 import type { Token } from './tokens';
 
 /** The middle of a leap year, so that 29 February without a year is a valid date. */
 const BIRTHDAY_REFERENCE = new Date(2000, 6, 1, 12);
 
+const MIDDLE_OF_MONTH = 15;
+
 export function isDateToken(token: Token | undefined): boolean {
-  return token !== undefined && (DATE_WORDS.hasWord(token) || /^\d[\d./-]*(?:st|nd|rd|th)?$/.test(token.key));
+  if (!token) return false;
+  return (
+    DATE_WORDS.hasWord(token) ||
+    CAPITALIZED_DATE_WORDS.has(token.text) ||
+    /^\d[\d./-]*(?:st|nd|rd|th)?$/.test(token.key)
+  );
 }
 
 /** Returns the end of the date expression at `start` ("by next Friday"), or `start` when there is none. */
@@ -25,43 +33,86 @@ export function skipDate(tokens: Token[], start: number): number {
   return end;
 }
 
-/** chrono-node reads "14.3." as a version number, and "14/3" by region. ISO order and month names are unambiguous. */
-function spellDottedDate(key: string): string {
-  const [, day, month, year = ''] = /^(\d{1,2})\.(0?[1-9]|1[0-2])(?:\.(\d{2,4}))?$/.exec(key) ?? [];
-  return day ? `${day} ${format(new Date(2000, Number(month) - 1), 'MMMM')} ${year}` : key;
+/** Spells out the month, since chrono-node reads "14.3." as a version number and "4/3" month first everywhere. */
+function spellNumericDate(key: string, timeZone: string): string {
+  const [, first, separator, second, year = ''] = /^(\d{1,2})([./])(\d{1,2})(?:[./](\d{2,4}))?$/.exec(key) ?? [];
+  const isMonthFirst =
+    Number(second) > 12 || (separator === '/' && timeZone.startsWith('America/') && Number(first) <= 12);
+  const [day, month] = isMonthFirst ? [second, Number(first)] : [first, Number(second)];
+  return month >= 1 && month <= 12 ? `${day} ${format(new Date(2000, month - 1), 'MMMM')} ${year}` : key;
 }
 
-function translateDateWords(tokens: Token[]): string {
+/** "nineteen eighty five" arrives as "19 80 5". */
+function joinSpokenYear(text: string): string {
+  return text.replace(/\b19 ([2-9])0(?: ([1-9]))?\b/, (_match, tens: string, ones = '0') => `19${tens}${ones}`);
+}
+
+/** Shorthand drops the "in" of a duration and the space before its unit: "follow up 2wks". */
+function completeDuration(text: string): string {
+  return text
+    .replace(/(?:in )?\b(\d{1,3}) ?(days?|weeks?|wks?|months?)\b(?! ago)/, 'in $1 $2')
+    .replace(/\bwks?\b/, 'weeks');
+}
+
+function translateDateWords(tokens: Token[], timeZone: string): string {
   const words: string[] = [];
   for (let index = 0; index < tokens.length;) {
     const match = DATE_WORDS.matchAt(tokens, index);
     const key = tokens[index]?.key ?? '';
-    if (key !== 'the') words.push(match?.value ?? spellDottedDate(key));
+    if (key !== 'the')
+      words.push(
+        match?.value ?? CAPITALIZED_DATE_WORDS.get(tokens[index]?.text ?? '') ?? spellNumericDate(key, timeZone),
+      );
     index = match?.end ?? index + 1;
   }
-  return words.join(' ');
+  return joinSpokenYear(words.join(' '));
 }
 
-function parseDates(tokens: Token[], reference: Date, timeZone: string, forwardDate: boolean): ParsedResult[] {
-  const parser = timeZone.startsWith('America/') ? chronoEnglish.casual : chronoEnglish.GB;
-  return parser.parse(translateDateWords(tokens), reference, { forwardDate });
+/** "on the 20th", which chrono-node does not parse without a month. */
+function parseDayOfMonth(text: string, reference: Date): Date | undefined {
+  const day = Number(/\b(?:on|by|am|bis|zum) (\d{1,2})(?:st|nd|rd|th)?$/.exec(text)?.[1]);
+  const date = setDate(addMonths(startOfMonth(reference), day < reference.getDate() ? 1 : 0), day);
+  return date.getDate() === day ? date : undefined;
 }
 
-/** Returns the first calendar date that `tokens` name, counted forward from the capture's date in `timeZone`. */
+/** "next month", "in March", "mid March" and "end of March" */
+function findDateInMonth(text: string, month: ParsedComponents, reference: Date): Date {
+  const isCurrentMonth = !month.isCertain('year') && month.get('month') === reference.getMonth() + 1;
+  const date = isCurrentMonth ? reference : month.date();
+  if (text.includes('end of')) return endOfMonth(date);
+  return text.includes('middle') ? max([setDate(date, MIDDLE_OF_MONTH), reference]) : date;
+}
+
+function findDueDate(text: string, reference: Date): Date | undefined {
+  const dates = chronoEnglish.parse(text, reference, { forwardDate: true }).map((result) => result.start);
+  const date = dates.find((start) => start.isCertain('day') || start.isCertain('weekday'));
+  const month = dates.find((start) => start.isCertain('month'));
+  if (!date) return month ? findDateInMonth(text, month, reference) : parseDayOfMonth(text, reference);
+  // Said on a Wednesday, "on Wednesday" is a week away.
+  return !date.isCertain('day') &&
+    date.isCertain('weekday') &&
+    isSameDay(date.date(), reference) &&
+    !text.includes('this ')
+    ? addWeeks(reference, 1)
+    : date.date();
+}
+
+/** Returns the calendar date that `tokens` name, counted forward from the capture's date in `timeZone`. */
 export function parseDueDate(tokens: Token[], capturedAt: string, timeZone: string): string | undefined {
   const captureTime = new TZDate(capturedAt, timeZone);
   const reference = new Date(captureTime.getFullYear(), captureTime.getMonth(), captureTime.getDate(), 12);
-  const result = parseDates(tokens, reference, timeZone, true).find(({ start }) =>
-    (['day', 'weekday', 'month'] as const).some((component) => start.isCertain(component)),
+  const deadlineIndex = tokens.findIndex(
+    (token, index) => DEADLINE_WORDS.hasWord(token) && skipDate(tokens, index) > index,
   );
-  const dueDate = result?.start.date();
-  return dueDate && dueDate.getFullYear() <= 9999 ? format(dueDate, 'yyyy-MM-dd') : undefined;
+  const text = translateDateWords(tokens.slice(Math.max(0, deadlineIndex)), timeZone);
+  const dueDate = findDueDate(completeDuration(text), reference);
+  return dueDate && isValid(dueDate) ? z.iso.date().safeParse(format(dueDate, 'yyyy-MM-dd')).data : undefined;
 }
 
 export function parseBirthday(tokens: Token[], timeZone: string): Birthday | undefined {
-  const result = parseDates(tokens, BIRTHDAY_REFERENCE, timeZone, false).find(
-    ({ start, text }) => start.isCertain('day') && start.isCertain('month') && /^(?!in ).*\d/.test(text),
-  );
+  const result = chronoEnglish
+    .parse(translateDateWords(tokens, timeZone), BIRTHDAY_REFERENCE)
+    .find(({ start, text }) => start.isCertain('day') && start.isCertain('month') && /^(?!in ).*\d/.test(text));
   if (!result) return undefined;
 
   const { start } = result;

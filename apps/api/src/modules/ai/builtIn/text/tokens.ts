@@ -15,8 +15,9 @@ const EMAIL = String.raw`[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,4}`;
 const NUMERIC_DATE = String.raw`\d{1,2}[./]\d{1,2}(?:[./]\d{2,4}|\.)?(?![\p{L}\d])`;
 const ORDINAL = String.raw`\d{1,2}\.(?= )`;
 const SLASH_ABBREVIATION = String.raw`f/up?\b|w/`;
-const ABBREVIATION = String.raw`(?:\p{L}|${ABBREVIATIONS.join('|')})\.(?!\p{L}{2})`;
-const CLITIC = String.raw`['’](?:s|d|ll|re|ve|m)(?![\p{L}\p{M}])`;
+const INITIAL = String.raw`(?<!series |serie |plan )\p{L}`;
+const ABBREVIATION = String.raw`(?:${INITIAL}|${ABBREVIATIONS.join('|')})\.(?!\p{L}{2})`;
+const CLITIC = String.raw`(?:['’](?:s|d|ll|re|ve|m)|-based)(?![\p{L}\p{M}])`;
 const WORD = String.raw`[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|(?!${CLITIC})['’&-](?=[\p{L}\p{N}])|\.(?=(?:io|ai|com|de|js)\b))*`;
 const SYMBOL = String.raw`[-=]>|\n|\S`;
 
@@ -48,7 +49,12 @@ export function isWord(token: Token | undefined): token is Token {
 }
 
 export function isCapitalized(token: Token | undefined): boolean {
-  return token !== undefined && /^(?:\p{L}{1,2}['’-]|\p{Ll})?\p{Lu}/u.test(token.text);
+  return token !== undefined && /^(?:[dl]['’]|[ae]l-|\p{Ll})?\p{Lu}/u.test(token.text);
+}
+
+/** `endings` are lowercase and without diacritics. */
+export function hasEnding(token: Token | undefined, endings: string[]): boolean {
+  return token !== undefined && endings.some((ending) => token.key.endsWith(ending));
 }
 
 export function isSentenceEnd(token: Token | undefined): boolean {

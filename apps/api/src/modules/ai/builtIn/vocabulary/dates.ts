@@ -19,7 +19,7 @@ const NUMBER_WORDS = {
   16: 'sixteenth, sechzehnten|sechzehnter',
   17: 'seventeenth, siebzehnten|siebzehnter',
   18: 'eighteenth, achtzehnten|achtzehnter',
-  19: 'nineteenth, neunzehnten|neunzehnter',
+  19: 'nineteen, nineteenth, neunzehnten|neunzehnter',
   20: 'twentieth, zwanzigsten|zwanzigster',
   21: 'twenty first, twenty-first, einundzwanzigsten|einundzwanzigster',
   22: 'twenty second, twenty-second, zweiundzwanzigsten|zweiundzwanzigster',
@@ -32,6 +32,12 @@ const NUMBER_WORDS = {
   29: 'twenty ninth, twenty-ninth, neunundzwanzigsten|neunundzwanzigster',
   30: 'thirty, thirtieth, dreißigsten|dreißigster',
   31: 'thirty first, thirty-first, einunddreißigsten|einunddreißigster',
+  40: 'forty',
+  50: 'fifty',
+  60: 'sixty',
+  70: 'seventy',
+  80: 'eighty',
+  90: 'ninety',
 };
 
 /** Maps German, spoken and abbreviated date words to the English that chrono-node parses. */
@@ -40,11 +46,13 @@ export const DATE_WORDS = new PhraseTable<string>({
   today: 'today, tonight, this morning|afternoon|evening, eod, end of day, heute, heute morgen|abend|nachmittag',
   tomorrow: 'tomorrow, tmrw, tmr, tmw, tomo, 2moro, morgen, morgen früh',
   'in 2 days': 'day after tomorrow, übermorgen',
-  'in 1 week': 'in a week, in einer woche, in 1w|1wk',
-  'in 2 weeks': 'in a fortnight, übernächste woche, week after next, in 2w|2wk|2wks',
+  'in 1 week': 'in a week, in einer woche',
+  'in 2 weeks': 'in a fortnight, übernächste woche, week after next',
   'in 1 month': 'in a month, in einem monat',
-  'this friday': 'end of the|this week, end of week, eow, ende der|dieser woche',
+  'this friday': 'this week|wk, diese woche, end of the|this week, end of week, eow, ende der|dieser woche',
   'end of the month': 'end of the|this month, end of month, eom, ende des monats, monatsende',
+  'end of': 'end of, late, ende',
+  middle: 'middle of, mid, mitte',
   next: 'next, nxt, nächste|nächsten|nächster|nächstes, kommende',
   days: 'day, days, tag, tage, tagen',
   week: 'week, wk, woche',
@@ -52,7 +60,7 @@ export const DATE_WORDS = new PhraseTable<string>({
   month: 'month, monat',
   months: 'months, mths, mos, monate, monaten',
   year: 'year, jahr',
-  weekend: 'weekend, wochenende',
+  weekend: 'weekend, wknd, wochenende',
   monday: 'monday, mon, montag, mo',
   tuesday: 'tuesday, tue, tues, dienstag, di',
   wednesday: 'wednesday, wed, weds, mittwoch, mi',
@@ -73,9 +81,19 @@ export const DATE_WORDS = new PhraseTable<string>({
   november: 'november, nov',
   december: 'december, dec, dezember, dez',
   '24 december': 'christmas eve, heiligabend',
+  '1 january': "new year 's day, neujahr",
   '25 december': 'christmas day',
   '31 december': "new year 's eve, silvester",
 });
+
+/** Abbreviations that are ordinary words in lowercase. */
+export const CAPITALIZED_DATE_WORDS = new Map([
+  ['Do', 'thursday'],
+  ['Wo.', 'weeks'],
+]);
+
+/** The date after one of these is the due date, whichever other date the task names. */
+export const DEADLINE_WORDS = definePhrases('by, before, bis, spätestens');
 
 /** Words that join the parts of a date, or lead into one. */
 export const DATE_CONNECTORS = definePhrases(`

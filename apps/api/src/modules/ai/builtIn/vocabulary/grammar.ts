@@ -41,6 +41,17 @@ export const FILLER_PHRASES = definePhrases(`
 
 export const OBJECT_PRONOUNS = definePhrases('him, her, them, ihn, ihm, ihr, ihnen, sie');
 
+/** As the object of a verb, these name the owner: "she will call me". */
+export const OWNER_OBJECTS = definePhrases('me, us, mir, mich, uns');
+
+export const OWNER_POSSESSIVES = definePhrases('my, our, mein, meine, meinen, meinem, meiner');
+
+export const OTHER_PRONOUNS = definePhrases(`
+  i, we, you, he, she, they, it, that, one, myself, anything, everything, ich, wir, er, es, sich, etwas, dort, there`);
+
+/** Spoken German puts these before a name: "mit dem Florian". */
+export const NAME_ARTICLES = definePhrases('der, die, den, dem');
+
 /** Inside a need, these open a description of the thing that is sought or offered. */
 export const RELATIVE_PRONOUNS = definePhrases('who, that, which, where, der, die, das, welcher, welche, wo');
 

@@ -6,6 +6,7 @@ export const COMPANY_SUFFIXES = definePhrases(`
   spa, oy, aps, pty, group, gruppe, holding, holdings, partners, ventures, capital, labs, lab, studio, studios, systems
   solutions, technologies, tech, software, consulting, logistics, logistik, foods, media, bank, health, legal, energy
   industries, trading, robotics, analytics, games, pharma, biotech, motors, insurance, university, college, institute
+  sparkasse, volksbank, hochschule, school, academy
   hospital, clinic, foundation, associates, digital, werke, verlag, stiftung, klinikum, universität, versicherung`);
 
 /** Where people meet; a name that holds one of these is no employer. */
@@ -17,10 +18,18 @@ export const VENUE_WORDS = definePhrases(`
   messe, konferenz, kongress, tagung, stammtisch, hochzeit, feier, netzwerktreffen, treffen, veranstaltung, flughafen
   zug, sommerfest, gründertreffen, mittagessen, abendessen, frühstück, elternabend, sport, barcamp, empfang, vortrag`);
 
+/** A person's own place of business, whose city is theirs: "has a practice in Leeds". */
+export const PREMISES_ENDINGS = `
+  practice shop studio salon restaurant bakery brewery farm agency clinic gallery garage firm hotel business cafe
+  praxis laden atelier werkstatt kanzlei erei weingut geschaft agentur betrieb`
+  .trim()
+  .split(/\s+/);
+
 /** These belong to a job title: "head of procurement", "VP Sales", "Leiterin Einkauf". */
 export const DEPARTMENTS = definePhrases(`
   sales, marketing, product, products, engineering, design, finance, operations, ops, people, hr, human resources, growth
-  procurement, purchasing, legal, it, data, research, r&d, partnerships, business development, development, strategy
+  procurement, purchasing, legal, it, data, data science|engineering, product design|marketing|management
+  research, r&d, partnerships, business development, development, strategy
   communications, comms, customer success|service|support|experience, talent, talent acquisition, innovation, security
   compliance, supply chain, logistics, content, brand, sustainability, quality, technology, staff, digital, production
   analytics, ai, community, events, policy, recruiting, investor relations, e-commerce, ecommerce, manufacturing, risk

@@ -10,25 +10,30 @@ export const ROLE_NOUNS = new PhraseTable({
     co-founder, cofounder, co founder, owner, co-owner, partner, director, head, lead, manager, chief, officer, chair
     chairman, chairwoman, executive, principal, associate, assistant, intern, student, candidate, professor, lecturer
     dean, board member, entrepreneur, supervisor, coordinator, administrator, rep, representative, buyer, mayor
-    secretary, treasurer, postdoc, trainee, apprentice, headteacher, councillor, freelancer
-    gf, geschäftsführer, gründer, inhaber, leiter, leitung, vorstand, vorsitzende, vorsitzender, direktor, chef
+    secretary, treasurer, postdoc, trainee, apprentice, headteacher, councillor, freelancer, judge, diplomat
+    clerk, landlord, landlady, trustee, librarian, politician, priest, pastor, veteran, co-ceo, rektor, dekan, abgeordnete, pfarrer
+    gf, inh., ltr., mgr, dir, general counsel
+    chief executive|operating|financial|revenue|medical|commercial|scientific|information officer
+    geschäftsführer, gründer, inhaber, leiter, leitung, vorstand, vorsitzende, vorsitzender, direktor, chefin, richter
     prokurist, gesellschafter, referent, assistent, doktorand, praktikant, unternehmer, bürgermeister, einkäufer
     sachbearbeiter, mitarbeiter, eigentümer, betreiber, besitzer`,
   profession: `
     accountant, actor, actress, actuary, adviser, advisor, agent, analyst, angel, animator, appraiser, architect, artist
     attorney, auditor, author, babysitter, baker, banker, barber, barista, barrister, bartender, beekeeper, blacksmith
     blogger, bookkeeper, brewer, bricklayer, broker, builder, butcher, cabinetmaker, cameraman, carer, carpenter, caterer
-    pastry|private|personal|head chef, childminder, chiropractor, choreographer, cinematographer, cleaner, coach, composer
+    chef, childminder, chiropractor, choreographer, cinematographer, cleaner, coach, composer
     consultant, contractor, controller, cook, copywriter, counsel, counsellor, counselor, cpa, creator, curator, dancer
     dealer, decorator, dentist, designer, dev, developer, dietitian, distributor, dj, doctor, doula, drummer, driver
-    editor, engineer, expert, facilitator, farmer, filmmaker, fitter, florist, fundraiser, gardener, ghostwriter
+    editor, engineer, eng, expert, facilitator, farmer, filmmaker, fitter, florist, fundraiser, gardener, ghostwriter
     goldsmith, gp, groomer, guide, hairdresser, handyman, headhunter, illustrator, importer, influencer, inspector
-    installer, instructor, interpreter, investor, jeweller, jeweler, joiner, journalist, landscaper, lawyer, librarian
+    installer, instructor, interpreter, investor, jeweller, jeweler, joiner, journalist, landscaper, lawyer
     locksmith, maker, manufacturer, marketer, masseur, masseuse, mechanic, mediator, mentor, midwife, moderator, nanny
     notary, nurse, organiser, organizer, osteopath, painter, paralegal, paramedic, photographer, physio, pilot, planner
     plasterer, plumber, podcaster, potter, practitioner, producer, programmer, proofreader, publisher, realtor, recruiter
-    reporter, researcher, restorer, roaster, roofer, sculptor, seamstress, singer, solicitor, sommelier, speaker, surgeon
+    reporter, researcher, restorer, roaster, roofer, sculptor, seamstress, singer, solicitor, sommelier, surgeon
     supplier, surveyor, tailor, teacher, tester, tiler, trainer, translator, tutor, underwriter, upholsterer, vc, vet
+    machinist, arborist, coder, seller, breeder
+    public|professional speaker, arbitrator, glazier, mason, stonemason, carver, weaver, cobbler, chauffeur, courier
     videographer, walker, welder, wholesaler, winemaker, worker, writer, scrum master, art|creative|film director
     virtual assistant, fractional|interim cfo|cto|cmo|coo, social media manager, property|wealth|event manager
     anwalt, anwältin, apotheker, architekt, arzt, ärztin, autor, bäcker, bauer, berater, bestatter, betreuer, bildhauer
@@ -39,23 +44,44 @@ export const ROLE_NOUNS = new PhraseTable({
     notar, optiker, osteopathin, pädagoge, pädagogin, pfleger, planer, praktiker, produzent, programmierer, prüfer
     redakteur, redner, regisseur, sachverständige, sachverständiger, sänger, schauspieler, schlosser, schmied, schneider
     schreiner, sprecher, statiker, tagesmutter, techniker, texter, therapeut, tischler, übersetzer, verwalter, videograf
-    vermittler, winzer, wissenschaftler, zimmerer, zimmermann, klempner, kosmetiker, restaurator, stb, kameramann`,
+    vermittler, winzer, wissenschaftler, zimmerer, zimmermann, klempner, kosmetiker, restaurator, stb, ra, kameramann`,
 });
 
 /** Endings that make a profession of a word outside the list: "audiologist", "optician", "Kardiologin". */
 export const PROFESSION_ENDINGS = `
   ologist apist atrist ician ientist ategist ialist onist omist macist ylist icist ianist arist emist ienist etist
-  grapher smith keeper maker arian ologe ologin`
+  grapher smith keeper maker arian ologe ologin erin istin eurin`
   .trim()
   .split(/\s+/);
 
 /** Endings of an agent noun, which is a profession after "is a" or "works as". */
-export const AGENT_ENDINGS = ['er', 'or', 'ist', 'ant', 'eur', 'erin', 'orin', 'istin', 'eurin'];
+export const AGENT_ENDINGS = ['er', 'or', 'ist', 'ant', 'eur', 'orin'];
 
-export const ROLE_INTRODUCERS = definePhrases("is|'s|as a|an, shes|hes a|an, ist, als");
+export const ROLE_INTRODUCERS = definePhrases("is|'s|as|now a|an, shes|hes a|an, ist, als");
 
 /** Adjectives that describe a person, not the role. */
 export const ROLE_ADJECTIVES = definePhrases(`
   nice, great, lovely, friendly, brilliant, good, young, old, new, cool, amazing, fantastic, talented, super, experienced
   excellent, smart, fun, interesting, local, fellow, nette, netter, netten, tolle, toller, tollen, junge, junger, jungen
   gute, guter, guten, neue, neuer, neuen, sympathische, sympathischer, erfahrene, erfahrener, gelernte, gelernter`);
+
+/** "Chef" is a position in German and a profession in English. */
+export const POSITION_CONTEXTS = definePhrases('chef von|vom|der|des|bei|beim|einer|eines');
+
+/** After a given name, these are surnames rather than roles or ordinary words. */
+export const WORD_SURNAMES = definePhrases(`
+  baker, barber, brewer, butcher, carpenter, cook, dean, driver, farmer, gardener, goldsmith, head, painter, potter
+  singer, walker, bäcker, bauer, brauer, gärtner, koch, maurer, meister, metzger, schlosser, schmied, schneider
+  schreiner, zimmermann, best, little, long, price, short, small, young, mann`);
+
+/** A phrase without a verb is an offer when it ends in one of these, also as the end of a compound. */
+export const SERVICE_ENDINGS = `
+  consulting consultancy coaching training mentoring tutoring advice audits design development photography writing
+  editing translation translations bookkeeping accounting catering repairs lessons classes workshops services therapy
+  beratung unterricht schulung schulungen fotografie entwicklung buchhaltung vermietung verleih reparatur therapie kurse
+  recht`
+  .trim()
+  .split(/\s+/);
+
+/** After a role, these make it a vacancy rather than a person: "CTO roles". */
+export const VACANCY_WORDS = definePhrases('role, roles, job, jobs, position, positions, stelle, stellen');

@@ -1,7 +1,7 @@
 import { isCapitalized, isWord, skipTokens, type Token } from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
-import { CLAUSE_CUES } from '../vocabulary/clauseCues';
-import { COMMON_WORDS } from '../vocabulary/commonWords';
+import { CLAUSE_CUES, MANAGEMENT_VERBS } from '../vocabulary/clauseCues';
+import { COMMON_NOUNS, COMMON_WORDS } from '../vocabulary/commonWords';
 import { DATE_WORDS } from '../vocabulary/dates';
 import {
   AUXILIARIES,
@@ -10,9 +10,12 @@ import {
   DISCOURSE_WORDS,
   NEGATIONS,
   OBJECT_PRONOUNS,
+  OTHER_PRONOUNS,
+  OWNER_OBJECTS,
   PREPOSITIONS,
 } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, NAME_PARTICLES } from '../vocabulary/nameCues';
+import { ROLE_ADJECTIVES } from '../vocabulary/professions';
 import { CLAUSE_FINAL_TASK_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import { getSpanLine, type Note, type Span } from './note';
 
@@ -25,22 +28,32 @@ const FUNCTION_WORD_TABLES = [
   DISCOURSE_WORDS,
   NEGATIONS,
   OBJECT_PRONOUNS,
+  OTHER_PRONOUNS,
+  OWNER_OBJECTS,
   PREPOSITIONS,
 ];
 
 const CONTENT_WORD_TABLES = [
   CLAUSE_CUES,
   CLAUSE_FINAL_TASK_VERBS,
+  COMMON_NOUNS,
   COMMON_WORDS,
   CUES_AFTER_NAME,
   CUES_BEFORE_NAME,
   DATE_WORDS,
+  MANAGEMENT_VERBS,
+  ROLE_ADJECTIVES,
   TASK_PHRASES,
   TASK_VERBS,
 ];
 
 export function isFunctionWord(token: Token | undefined): boolean {
   return FUNCTION_WORD_TABLES.some((table) => table.hasWord(token));
+}
+
+/** True for a word that links a subject to its verb, or one clause to the next. */
+export function isLinkWord(token: Token): boolean {
+  return [AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].some((table) => table.hasWord(token));
 }
 
 export function isOrdinaryWord(token: Token | undefined): boolean {
