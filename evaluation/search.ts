@@ -1,6 +1,7 @@
 import type { RetrievedCandidate } from '@/lib/search/retrieval/candidates';
 import type { SearchIndex } from '@/lib/search/searchIndex';
 
+import { interpretMessage } from '../apps/api/src/modules/ai/builtIn/interpretMessage';
 import { createBaseline, createContactDocument } from './baseline';
 import type { Metric } from './metric';
 import { createEntries, indexEntries, type LabelledNetwork, type LabelledQuestion } from './network';
@@ -29,7 +30,9 @@ function measureNoMatchAccuracy({ questions }: LabelledNetwork, findContactIds: 
 }
 
 function retrieveCandidates(index: SearchIndex, text: string, searchTerms: string[]): RetrievedCandidate[] {
-  return index.retrieveCandidates({ question: text, searchTerms, needKind: 'offer' });
+  const { intent, question, needKind } = interpretMessage({ text, previousQuestion: null, locale: 'en' });
+  // A question that is mistaken for something to save gets no answer.
+  return intent === 'search' ? index.retrieveCandidates({ question, searchTerms, needKind }) : [];
 }
 
 export function evaluateSearch(network: LabelledNetwork): Metric[] {

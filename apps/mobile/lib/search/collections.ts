@@ -14,3 +14,10 @@ export function hasCommonItem<Item>(first: readonly Item[], second: readonly Ite
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
+
+const EMPTY_ARRAY: readonly never[] = [];
+
+/** Drops the spare capacity that `push` and `filter` allocate, for arrays that the index keeps by the thousand. */
+export function compactArray<Item>(items: readonly Item[]): readonly Item[] {
+  return items.length === 0 ? EMPTY_ARRAY : items.slice();
+}

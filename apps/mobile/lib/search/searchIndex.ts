@@ -44,11 +44,12 @@ export function createSearchIndex(): SearchIndex {
 
   /** Adds or removes the documents of `record` that `other` does not share. */
   function updateDocuments(record: ContactRecord, other: ContactRecord | undefined, change: 1 | -1): void {
-    record.documents.forEach((document, source) => {
-      if (other?.documents.get(source) === document) return;
-      for (const { field, words } of document.texts) wordIndex.update(record.contact.id, field, words, change);
+    const sharedDocuments = new Set(other?.documents);
+    for (const document of record.documents) {
+      if (sharedDocuments.has(document)) continue;
+      wordIndex.update(record.contact.id, document.field, document.words, change);
       if (document.need) updateNeed(document.need, change);
-    });
+    }
   }
 
   function findNeedMatches(needId: string, limit: number): NeedMatch[] {

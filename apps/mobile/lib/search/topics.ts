@@ -1,7 +1,7 @@
 import type { Locale, Need, NeedKind } from '@/lib/api/types';
 
-import { describeMeaning } from './analysis/description';
-import { analyzeText, findMainConcept } from './analysis/meaning';
+import { describeMeaning, FALLBACK_LABELS, findCertainConcept } from './analysis/description';
+import { analyzeText } from './analysis/meaning';
 import { analyzeNeed } from './analysis/needs';
 
 /** A short directory-style phrase for `Need.topic`. It is English wherever the taxonomy knows the subject. */
@@ -9,11 +9,9 @@ export function deriveTopic(sentence: string, kind: NeedKind): string {
   return describeMeaning(sentence, analyzeText(sentence, kind), 'en');
 }
 
-/** Completes "you two should talk about ___" with at most three words of the private sentence. */
+/** Completes "you two should talk about ___". A subject outside the taxonomy has no German label, so it keeps its topic. */
 export function getTopicLabel(need: Pick<Need, 'sentence' | 'topic' | 'kind'>, locale: Locale): string {
   const meaning = analyzeNeed(need);
-  if (findMainConcept(meaning)) return describeMeaning(need.sentence, meaning, locale);
-  // Outside the taxonomy only the sentence can supply German words, and only the topic English ones.
-  const text = locale === 'en' ? need.topic : need.sentence;
-  return describeMeaning(text, analyzeText(text, need.kind), locale);
+  if (findCertainConcept(meaning)) return describeMeaning(need.sentence, meaning, locale);
+  return need.topic === FALLBACK_LABELS.en ? FALLBACK_LABELS[locale] : need.topic;
 }

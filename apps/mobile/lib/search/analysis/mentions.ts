@@ -1,5 +1,6 @@
 import { getLexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
+import { compareWordForms } from './stemming';
 import type { Token } from './tokens';
 
 /** One occurrence of a taxonomy term. `tokens` are in sentence order, from index `start` to index `end` inclusive. */
@@ -14,10 +15,10 @@ function findPhraseTerms(first: Token, second: Token | undefined): readonly Term
 
 function findPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
   return findPhraseTerms(first, tokens[start + 1])
-    .filter(({ stems }) =>
+    .filter(({ stems, hasConjunction }) =>
       stems.every((stem, offset) => {
         const token = tokens[start + offset];
-        return token?.word.stem === stem && token.clauseIndex === first.clauseIndex;
+        return token?.word.stem === stem && (hasConjunction || token.clauseIndex === first.clauseIndex);
       }),
     )
     .map((term) => {
@@ -36,10 +37,16 @@ function canFormPair(span: readonly Token[]): boolean {
   const last = span.at(-1);
   if (!first || !last || first.word.isParticle || last.word.isParticle) return false;
   if (first.clauseIndex !== last.clauseIndex) return false;
-  const prepositionIndex = rest.findLastIndex(hasPreposition);
-  if (prepositionIndex < 0) return true;
   const hasSubject = first.word.isSubject || last.word.isSubject;
-  return hasSubject && !rest.slice(0, prepositionIndex).some(({ word }) => word.isSubject);
+  const prepositionIndex = rest.findIndex(hasPreposition);
+  if (prepositionIndex < 0) return hasSubject || !rest.some(({ word }) => word.isParticle);
+  const isSingleStep = rest.filter(hasPreposition).length === 1;
+  return hasSubject && isSingleStep && !rest.slice(0, prepositionIndex).some(({ word }) => word.isSubject);
+}
+
+/** "online sellers" do not stand for the term "sell online". */
+function hasTermForm({ word }: Token, { keys, stems }: Term): boolean {
+  return compareWordForms(word.key, keys[stems.indexOf(word.stem)] ?? '', word.stem) !== 'unrelated';
 }
 
 /** Two-word terms with words in between ("hire three developers") or reversed ("photographer for a wedding"). */
@@ -53,7 +60,8 @@ function findLoosePairs(tokens: readonly Token[], first: Token, start: number): 
     if (forwardTerms.length + reversedTerms.length === 0 || !canFormPair(tokens.slice(start, end + 1))) continue;
     const hasSubjectBetween = tokens.slice(start + 1, end).some(({ word }) => word.isSubject);
     for (const term of hasSubjectBetween ? forwardTerms : [...forwardTerms, ...reversedTerms]) {
-      if (term.stems.length === 2) mentions.push({ term, tokens: [first, last], start, end });
+      if (term.stems.length === 2 && !term.hasConjunction && hasTermForm(first, term) && hasTermForm(last, term))
+        mentions.push({ term, tokens: [first, last], start, end });
     }
   }
   return mentions;

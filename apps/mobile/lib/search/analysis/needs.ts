@@ -1,6 +1,7 @@
 import type { Need } from '@/lib/api/types';
 
-import { removeDuplicates } from '../collections';
+import { compactArray } from '../collections';
+import { isJobConcept } from '../taxonomy/concepts';
 import { describeMeaning } from './description';
 import { analyzeText, findMainConcept, type Meaning } from './meaning';
 import { WEIGHT, type WeightedConcept } from './weights';
@@ -11,27 +12,31 @@ function isSpecialityOf(entry: WeightedConcept, other: WeightedConcept): boolean
 
 /** The topic names the subject. The sentence can narrow it to a speciality, and its other concepts are secondary. */
 function mergeConcepts(sentence: Meaning, topic: Meaning): WeightedConcept[] {
-  const hasTopicConcept = findMainConcept(topic)?.weight === WEIGHT.primary;
+  const isTopicKnown = findMainConcept(topic)?.weight === WEIGHT.primary;
   const sentenceConcepts = sentence.concepts.map((entry) => {
     const isConfirmed = topic.concepts.some((other) => other.concept === entry.concept || isSpecialityOf(entry, other));
-    return isConfirmed || !hasTopicConcept ? entry : { ...entry, weight: entry.weight * WEIGHT.secondary };
+    const isOverruled = isTopicKnown || (entry.weight < WEIGHT.problem && topic.unknownStems.length > 0);
+    return isOverruled && !isConfirmed ? { ...entry, weight: entry.weight * WEIGHT.secondary } : entry;
   });
   const topicConcepts = topic.concepts.map((entry) => {
     const sentenceStems = sentence.concepts.find((other) => other.concept === entry.concept)?.stems ?? [];
-    return { ...entry, stems: [...entry.stems, ...sentenceStems] };
+    return { ...entry, stems: entry.stems.concat(sentenceStems) };
   });
   const concepts = [...topicConcepts, ...sentenceConcepts];
   return concepts
-    .filter((entry) => !concepts.some((other) => isSpecialityOf(other, entry)))
-    .sort((first, second) => second.weight - first.weight);
+    .sort((first, second) => second.weight - first.weight)
+    .filter((entry) => entry === concepts.find((other) => other.concept === entry.concept))
+    .filter((entry) => !concepts.some((other) => isSpecialityOf(other, entry)));
 }
 
 function mergeTopic(sentence: Meaning, topic: Meaning): Meaning {
+  const topicConcept = findMainConcept(topic)?.concept;
+  const namesJob = topicConcept !== undefined && isJobConcept(topicConcept);
   const subject = topic.subjectStems.length > 0 ? topic : sentence;
   return {
-    concepts: mergeConcepts(sentence, topic),
-    serviceTypes: removeDuplicates([...sentence.serviceTypes, ...topic.serviceTypes]),
-    languages: removeDuplicates([...sentence.languages, ...topic.languages]),
+    concepts: compactArray(mergeConcepts(sentence, topic)),
+    serviceTypes: namesJob || topic.serviceTypes.length > 0 ? topic.serviceTypes : sentence.serviceTypes,
+    languages: compactArray([...sentence.languages, ...topic.languages]),
     cities: sentence.cities,
     countries: sentence.countries,
     subjectStems: subject.subjectStems,
@@ -46,15 +51,22 @@ export function analyzeNeed({ sentence, topic, kind }: Pick<Need, 'sentence' | '
   return isDerived ? meaning : mergeTopic(meaning, analyzeText(topic, 'offer'));
 }
 
+/** How much of an offer's subject the contact's role supplies, or 0 if the offer has a clear subject of its own. */
+function weighRole(offer: Meaning, role: WeightedConcept): number {
+  const main = findMainConcept(offer);
+  if (offer.concepts.some(({ concept }) => concept === role.concept)) return WEIGHT.primary;
+  if (main) return isSpecialityOf(role, main) && main.qualifier === undefined ? WEIGHT.problem : 0;
+  return offer.unknownStems.length === 0 ? WEIGHT.problem : WEIGHT.weak;
+}
+
 /** A vague offer ("takes on new clients", "is a lawyer") means what the contact's role says. */
 export function inheritRole(offer: Meaning, role: Meaning): Meaning {
-  const roleConcept = findMainConcept(role);
-  if (!roleConcept) return offer;
-  const mainConcept = findMainConcept(offer);
-  const isVague = mainConcept
-    ? isSpecialityOf(roleConcept, mainConcept) && mainConcept.qualifier === undefined
-    : offer.unknownStems.length === 0;
-  if (!isVague) return offer;
-  const otherConcepts = offer.concepts.filter((entry) => entry !== mainConcept);
-  return { ...offer, concepts: [{ ...roleConcept, weight: roleConcept.weight * WEIGHT.problem }, ...otherConcepts] };
+  const roleEntry = findMainConcept(role);
+  const weight = roleEntry ? roleEntry.weight * weighRole(offer, roleEntry) : 0;
+  if (!roleEntry || weight === 0) return offer;
+  const ownEntry = offer.concepts.find(({ concept }) => concept === roleEntry.concept);
+  if (ownEntry && ownEntry.weight >= weight) return offer;
+  const others = offer.concepts.filter((entry) => entry !== ownEntry && !isSpecialityOf(roleEntry, entry));
+  const concepts = [{ ...(ownEntry ?? roleEntry), weight }, ...others];
+  return { ...offer, concepts: concepts.sort((first, second) => second.weight - first.weight) };
 }

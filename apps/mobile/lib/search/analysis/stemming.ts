@@ -14,7 +14,8 @@ const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
   [/(...e[lr])n$/, '$1'],
 ];
 const SUFFIXES = ['ung', 'ing', 'er', 'en', 'ed', 'e', 's'];
-const DERIVATIONAL_SUFFIX = /(?:er|erei|ing|ung)(?:s|n|en|in|innen)?$/;
+const DERIVATIONAL_SUFFIX = /(er|ing|ung)(?:s|n|ei|en|in|innen)?$/;
+const ENGLISH_INFLECTION = /(?:s|ed|ing)$/;
 /** A stem such as "bak" that has lost its silent e. */
 const SHORT_SYLLABLE = /^[^aeiou][aeiou][^aeiouwxy]$/;
 
@@ -39,9 +40,15 @@ export function stemWord(key: string): string {
  * "gardener" surely means "garden", while "control" only possibly means "controller".
  */
 export function compareWordForms(key: string, baseKey: string, stem: string): 'sure' | 'possible' | 'unrelated' {
-  const isDerived = DERIVATIONAL_SUFFIX.test(key);
-  const isParticiple = key.endsWith('ing') && !key.endsWith('ering');
-  if (isDerived === DERIVATIONAL_SUFFIX.test(baseKey) || isParticiple) return 'sure';
+  // "spends" is no form of the German "spenden".
+  if (baseKey.endsWith('en') && ENGLISH_INFLECTION.test(key) && !key.startsWith(baseKey)) return 'unrelated';
+  // A listed plural is a noun, so "rolled" is no form of "rolls".
+  if (baseKey.endsWith('s') && key.endsWith('ed')) return 'unrelated';
+  const suffix = DERIVATIONAL_SUFFIX.exec(key)?.[1];
+  const baseSuffix = DERIVATIONAL_SUFFIX.exec(baseKey)?.[1];
+  if (suffix === baseSuffix) return 'sure';
+  if (baseSuffix === undefined && suffix === 'ing' && !key.endsWith('ering')) return 'sure';
+  if (suffix && baseSuffix && stem.length > MIN_STEM_LENGTH) return 'sure';
   if (stem.length < MIN_DERIVATION_STEM_LENGTH) return 'unrelated';
-  return isDerived ? 'sure' : 'possible';
+  return suffix ? 'sure' : 'possible';
 }

@@ -1,3 +1,5 @@
+import type { NeedKind } from '@/lib/api/types';
+
 import type { FunctionWordClass } from '../wordLists/functionWords';
 import { listParts, type Word } from './words';
 
@@ -9,24 +11,30 @@ export type Token = {
   link: FunctionWordClass | undefined;
   /** The nearest preposition between an earlier subject word of the clause and this token. */
   attachment: 'audience' | 'preposition' | undefined;
-  /** The token follows a word such as "needs" or "sucht". */
+  /** The token is in a clause that a word such as "needs" or "sucht" starts. */
   isRequested: boolean;
   isVerb: boolean;
 };
 
 const WORDS_BEFORE_VERB = new Set(['to', 'who', 'can', 'could']);
-const FINITE_VERB_ENDING = /(?:[^s]s|iert|tzt)$/;
 
 function isVerbPosition(word: Word, previousWord: Word | undefined): boolean {
-  return previousWord ? WORDS_BEFORE_VERB.has(previousWord.key) : FINITE_VERB_ENDING.test(word.key);
+  return previousWord ? WORDS_BEFORE_VERB.has(previousWord.key) : word.hasVerbForm;
 }
 
-/** In "for cafés and hotels" the conjunction continues the list. In "for cafés and also teaches" it does not. */
-function continuesList(nextWord: Word | undefined): boolean {
-  return nextWord !== undefined && nextWord.isSubject && nextWord.serviceType === undefined;
+/** In "for cafés and hotels" the conjunction continues the list. In "for cafés and teaches yoga" it does not. */
+function continuesList(nextWord: Word | undefined, wordAfter: Word | undefined): boolean {
+  if (nextWord === undefined || nextWord.functionClass !== undefined) return false;
+  const takesObject = wordAfter !== undefined && (wordAfter.functionClass ?? 'filler') === 'filler';
+  return !(takesObject && (nextWord.hasVerbForm || nextWord.key.endsWith('t')));
 }
 
-export function createTokens(words: readonly Word[]): Token[] {
+/** In an offer, "who" adds a second service. In a seek it only adds a condition: "a vet who treats parrots". */
+function getFunctionClass(word: Word, kind: NeedKind): FunctionWordClass | undefined {
+  return kind === 'offer' && word.key === 'who' ? 'boundary' : word.functionClass;
+}
+
+export function createTokens(words: readonly Word[], kind: NeedKind): Token[] {
   const tokens: Token[] = [];
   let clauseIndex = 0;
   let link: Token['link'];
@@ -35,7 +43,7 @@ export function createTokens(words: readonly Word[]): Token[] {
   let isRequested = false;
 
   words.forEach((word, index) => {
-    const { functionClass } = word;
+    const functionClass = getFunctionClass(word, kind);
     if (functionClass === undefined) {
       const isVerb = isVerbPosition(word, words[index - 1]);
       for (const part of listParts(word)) {
@@ -51,8 +59,8 @@ export function createTokens(words: readonly Word[]): Token[] {
     } else {
       link = functionClass;
       clauseIndex += 1;
-      isRequested ||= functionClass === 'request';
-      if (functionClass === 'conjunction' && attachment && continuesList(words[index + 1])) return;
+      if (functionClass !== 'conjunction') isRequested = functionClass === 'request';
+      if (functionClass === 'conjunction' && attachment && continuesList(words[index + 1], words[index + 2])) return;
       attachment = undefined;
       hasSubject = false;
     }

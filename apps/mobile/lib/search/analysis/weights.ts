@@ -1,7 +1,8 @@
 import { getOrCreate } from '../collections';
 import type { Concept } from '../taxonomy/types';
-import { isAudience, isContextOf, isJob, isSpecialityOf, isStrong } from './context';
+import { isAudience, isBackground, isContextOf, isJob, isSpecialityOf, isStrong, isVerb } from './context';
 import type { Mention } from './mentions';
+import { findQualifier } from './qualifiers';
 import type { Token } from './tokens';
 
 export type WeightedConcept = {
@@ -9,11 +10,11 @@ export type WeightedConcept = {
   weight: number;
   /** Stems of the words that name the concept. */
   stems: readonly string[];
-  /** The word that narrows the concept to a speciality outside the taxonomy: "maritime" in "maritime lawyer". */
+  /** The word that narrows a broad concept to a speciality outside the taxonomy: "maritime" in "maritime lawyer". */
   qualifier: string | undefined;
 };
 
-export const WEIGHT = { primary: 1, problem: 0.9, weak: 0.83, secondary: 0.75, context: 0.5 };
+export const WEIGHT = { primary: 1, problem: 0.9, weak: 0.82, secondary: 0.65, context: 0.5 };
 const EVIDENCE = { strong: 1, problem: 0.6, weak: 0.4 };
 const PHRASE_EVIDENCE = 0.4;
 /** Comparing mentions pairwise is quadratic, and a sentence states its subject long before this many. */
@@ -21,50 +22,64 @@ const MAX_MENTION_COUNT = 40;
 
 function sumEvidence(concept: Concept, mentions: readonly Mention[]): number {
   return mentions
-    .filter((mention) => mention.term.concept === concept)
+    .filter(({ term }) => term.concept === concept || concept.ancestors.includes(term.concept))
     .reduce((sum, { term }) => sum + EVIDENCE[term.strength] + (term.stems.length > 1 ? PHRASE_EVIDENCE : 0), 0);
 }
 
-/** An ambiguous word or a symptom counts only for the concept with the most evidence. */
-function weighHint(hint: Mention, mentions: readonly Mention[], primaries: readonly Mention[]): number {
-  const hints = mentions.filter((mention) => !isStrong(mention));
-  const evidence = sumEvidence(hint.term.concept, hints);
-  if (hints.some(({ term }) => sumEvidence(term.concept, hints) > evidence)) return WEIGHT.context;
-  const rivals = primaries.filter(({ term }) => term.concept.kind !== 'industry');
-  const isOutranked = (rival: Mention): boolean =>
-    evidence < EVIDENCE.strong || (isJob(rival) && rival.tokens.some((token) => token.isRequested));
-  if (rivals.some(isOutranked) || (evidence <= EVIDENCE.weak && isAudience(hint))) return WEIGHT.context;
-  return evidence > EVIDENCE.weak ? WEIGHT.problem : WEIGHT.weak;
+/** A single ambiguous word needs the sentence's support: "dog salon" is not about dogs, nor "clean the office" about offices. */
+function isIncidental(hint: Mention, hints: readonly Mention[], tokens: readonly Token[]): boolean {
+  const next = tokens[hint.end + 1];
+  // A following word in -en is the verb that ends a German clause.
+  const isCompleted =
+    next !== undefined && next.link === undefined && next.word.isSubject && !next.word.key.endsWith('en');
+  return isCompleted || isAudience(hint) || (!isVerb(hint) && hints.some(isVerb));
 }
 
-/** The subject word that modifies a noun ("maritime lawyer") or is the object of a verb ("photographs racehorses"). */
-function findQualifier(mention: Mention, tokens: readonly Token[]): string | undefined {
-  const isVerb = mention.tokens[0]?.isVerb;
-  const neighbor = tokens[isVerb ? mention.end + 1 : mention.start - 1];
-  const link = isVerb ? neighbor?.link : mention.tokens[0]?.link;
-  const isQualifier = neighbor?.word.isSubject && !neighbor.isVerb && !neighbor.word.nameType && link === undefined;
-  return isQualifier ? neighbor.word.stem : undefined;
+/** A clear term overrules a hint, unless it only names the purpose or the thing that has the problem. */
+function overrulesHint(primary: Mention, hint: Mention, evidence: number): boolean {
+  const [token] = primary.tokens;
+  if (primary.term.concept.kind === 'industry' || (token?.attachment && hint.start < primary.start)) return false;
+  if (isJob(primary)) return evidence < EVIDENCE.strong || token?.isRequested === true;
+  return evidence < (token?.isRequested ? EVIDENCE.strong : EVIDENCE.problem);
+}
+
+/** An ambiguous word or a symptom counts only for the concept with the most evidence. */
+function weighHint(
+  hint: Mention,
+  hints: readonly Mention[],
+  primaries: readonly Mention[],
+  tokens: readonly Token[],
+): number {
+  const evidence = sumEvidence(hint.term.concept, hints);
+  const hasStrongerRival = hints.some(({ term }) => sumEvidence(term.concept, hints) > evidence);
+  if (hasStrongerRival || primaries.some((primary) => overrulesHint(primary, hint, evidence))) return WEIGHT.context;
+  if (evidence > EVIDENCE.weak) return WEIGHT.problem;
+  return isIncidental(hint, hints, tokens) ? WEIGHT.context : WEIGHT.weak;
 }
 
 /** Weighs each concept of a sentence by how likely it is the subject, heaviest first. */
 export function weighConcepts(allMentions: readonly Mention[], tokens: readonly Token[]): WeightedConcept[] {
   const mentions = allMentions.slice(0, MAX_MENTION_COUNT);
   const primaries = mentions.filter(
-    (mention) => isStrong(mention) && !isAudience(mention) && !mentions.some((other) => isContextOf(mention, other)),
+    (mention) =>
+      isStrong(mention) &&
+      !isAudience(mention) &&
+      !isBackground(mention, mentions) &&
+      !mentions.some((other) => isContextOf(mention, other)),
   );
+  const hints = mentions.filter((mention) => !isStrong(mention));
   const weighMention = (mention: Mention): number => {
-    if (primaries.some((primary) => isSpecialityOf(mention, primary))) return WEIGHT.primary;
-    if (!isStrong(mention)) return weighHint(mention, mentions, primaries);
-    return primaries.includes(mention) ? WEIGHT.primary : WEIGHT.context;
+    if (primaries.some((primary) => primary === mention || isSpecialityOf(mention, primary))) return WEIGHT.primary;
+    return isStrong(mention) ? WEIGHT.context : weighHint(mention, hints, primaries, tokens);
   };
+  const weighted = mentions.map((mention) => ({ mention, weight: weighMention(mention) }));
 
   const concepts = new Map<Concept, WeightedConcept>();
-  for (const mention of mentions) {
+  for (const { mention, weight } of weighted) {
     // "a lawyer for her divorce" is about family law, and not about law in general.
-    const weight = weighMention(mention);
-    if (mentions.some((other) => isSpecialityOf(other, mention) && weighMention(other) >= weight)) continue;
+    if (weighted.some((other) => isSpecialityOf(other.mention, mention) && other.weight >= weight)) continue;
     const { concept } = mention.term;
-    const qualifier = findQualifier(mention, tokens);
+    const qualifier = findQualifier(mention, mentions, tokens);
     const entry = getOrCreate(concepts, concept, () => ({ concept, weight, stems: [], qualifier }));
     entry.weight = Math.max(entry.weight, weight);
     entry.stems = entry.stems.concat(mention.term.stems);

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../collections';
+import { compactArray, getOrCreate } from '../collections';
 import { getLexicon, type Lexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
 import type { FunctionWordClass } from '../wordLists/functionWords';
@@ -14,6 +14,8 @@ export type Word = {
   stem: string;
   functionClass: FunctionWordClass | undefined;
   isParticle: boolean;
+  /** The word has the form of a third-person verb: "cleans", "dämmt". */
+  hasVerbForm: boolean;
   /** The word can name a subject: it is no function word, generic word, service type, number, city or country. */
   isSubject: boolean;
   nameType: 'city' | 'country' | 'language' | undefined;
@@ -59,7 +61,10 @@ function findWordTerms(lexicon: Lexicon, key: string, stem: string, isGeneric: b
 
 function findServiceType(lexicon: Lexicon, key: string, stem: string): ServiceType | undefined {
   const entries = lexicon.serviceWordsByStem.get(stem);
-  return entries?.find((entry) => compareWordForms(key, entry.key, stem) === 'sure')?.serviceType;
+  // A listed participle stands for itself: "used" means second-hand, and "uses" does not.
+  const isForm = (baseKey: string): boolean =>
+    baseKey.endsWith('ed') ? key === baseKey : compareWordForms(key, baseKey, stem) === 'sure';
+  return entries?.find((entry) => isForm(entry.key))?.serviceType;
 }
 
 /** A term of an object can state a service type in its last part: "Schwimmkurs", "Weinhändler". */
@@ -76,6 +81,11 @@ function findStem(lexicon: Lexicon, key: string): string {
   if (root === undefined) return stem;
   const baseKeys = ending === 't' ? [`${root}en`, `${root}n`] : [root, `${root}e`];
   return baseKeys.map((baseKey) => lexicon.stemsByKey.get(baseKey)).find((baseStem) => baseStem !== undefined) ?? stem;
+}
+
+function hasVerbForm(lexicon: Lexicon, key: string): boolean {
+  if (!key.endsWith('t')) return key.endsWith('s') && !key.endsWith('ss');
+  return key.endsWith('iert') || lexicon.stemsByKey.has(`${key.slice(0, -1)}en`);
 }
 
 function findName(lexicon: Lexicon, key: string): { type: Word['nameType']; stem: string } | undefined {
@@ -103,11 +113,12 @@ function createWord(key: string): Word {
     stem,
     functionClass,
     isParticle,
+    hasVerbForm: hasVerbForm(lexicon, key),
     isSubject: !functionClass && !isPlace && (!isGeneric || terms.some((term) => term.strength === 'strong')),
     nameType: name?.type,
     serviceType: serviceType ?? findHeadServiceType(lexicon, key, terms),
-    terms,
-    parts: isKnown ? [] : splitCompound(lexicon, key).map(analyzeWord).flatMap(listParts),
+    terms: compactArray(terms),
+    parts: compactArray(isKnown ? [] : splitCompound(lexicon, key).map(analyzeWord).flatMap(listParts)),
   };
 }
 

@@ -1,13 +1,12 @@
 import type { Meaning } from '../analysis/meaning';
 import type { WeightedConcept } from '../analysis/weights';
 import { hasCommonItem } from '../collections';
+
 import type { Concept } from '../taxonomy/types';
 import { COMPATIBLE_SERVICE_TYPES, type ServiceType } from '../wordLists/serviceTypes';
 
 /** Most translations and lessons involve one of these, so they do not tell two providers apart. */
 const BRIDGE_LANGUAGES = ['english', 'german'];
-/** Types that turn a service into another one: a photography course is no photographer. */
-const DIVERTING_SERVICE_TYPES: readonly ServiceType[] = ['teaching', 'software'];
 /** Types that an offer of an object has to state. Someone who "has horses" is no riding teacher. */
 const EXPLICIT_SERVICE_TYPES: readonly ServiceType[] = [
   'teaching',
@@ -16,8 +15,6 @@ const EXPLICIT_SERVICE_TYPES: readonly ServiceType[] = [
   'inspection',
   'storage',
 ];
-
-const MIN_BROAD_SPECIALITY_COUNT = 4;
 
 function areDisjoint(first: readonly string[], second: readonly string[]): boolean {
   return first.length > 0 && second.length > 0 && !hasCommonItem(first, second);
@@ -51,23 +48,21 @@ function areCompatible(seekTypes: readonly ServiceType[], offerTypes: readonly S
 export function hasServiceConflict(seek: Meaning, offer: Meaning, concept?: Concept): boolean {
   const seekTypes = seek.serviceTypes;
   const offerTypes = offer.serviceTypes;
-  if (concept?.kind === 'skill' || seekTypes.length + offerTypes.length === 0) return false;
-  if (areCompatible(seekTypes, offerTypes)) return false;
+  if (seekTypes.length + offerTypes.length === 0 || areCompatible(seekTypes, offerTypes)) return false;
+  // A tool for a job is no provider of it, and a photography course is no photographer.
+  if (concept?.kind === 'skill') return offerTypes.includes('software');
   if (concept?.kind === 'service') {
-    return hasCommonItem(offerTypes, DIVERTING_SERVICE_TYPES) || seekTypes.includes('teaching');
+    return offerTypes.includes('software') || offerTypes.includes('teaching') || seekTypes.includes('teaching');
   }
   if (offerTypes.length === 0) return hasCommonItem(seekTypes, EXPLICIT_SERVICE_TYPES);
   return seekTypes.length > 0;
 }
 
-function isNarrowed({ concept, qualifier }: WeightedConcept): boolean {
-  return concept.specialityCount >= MIN_BROAD_SPECIALITY_COUNT && qualifier !== undefined;
-}
-
 /** A broad concept stands for its specialities only while no other speciality narrows it: "sports lawyer". */
 export function hasSpecialityConflict(seek: WeightedConcept, offer: WeightedConcept): boolean {
-  if (seek.concept === offer.concept)
-    return isNarrowed(seek) && isNarrowed(offer) && seek.qualifier !== offer.qualifier;
-  if (offer.concept.ancestors.includes(seek.concept)) return isNarrowed(seek);
-  return seek.concept.ancestors.includes(offer.concept) && isNarrowed(offer);
+  const isSeekNarrowed = seek.qualifier !== undefined;
+  const isOfferNarrowed = offer.qualifier !== undefined;
+  if (seek.concept === offer.concept) return isSeekNarrowed && isOfferNarrowed && seek.qualifier !== offer.qualifier;
+  if (offer.concept.ancestors.includes(seek.concept)) return isSeekNarrowed;
+  return seek.concept.ancestors.includes(offer.concept) && isOfferNarrowed;
 }

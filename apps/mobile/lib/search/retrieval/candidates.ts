@@ -29,6 +29,10 @@ function hasStem(word: Word, stems: ReadonlySet<string>): boolean {
   return stems.has(word.stem) || (word.parts.length > 0 && word.parts.some(({ stem }) => stems.has(stem)));
 }
 
+function countStems(words: readonly Word[], stems: ReadonlySet<string>): number {
+  return new Set(words.filter((word) => hasStem(word, stems)).map(({ stem }) => stem)).size;
+}
+
 function listQuestionStems({ words, termWords, place }: Question): string[] {
   const subjectWords = [...words, ...termWords].filter((word) => word.isSubject);
   const searchedWords = subjectWords.length > 0 || place ? subjectWords : words;
@@ -47,13 +51,12 @@ function rankSentences(
   { need: matchedNeed }: RankedContact,
   stems: ReadonlySet<string>,
 ): (Need | Note)[] {
-  // Needs come first, so that the short sentence wins a tie with the note that contains it.
-  const sources = [...record.needs.filter((need) => need.active && need.kind === needKind), ...record.notes];
-  return sources
-    .map((source) => {
-      const words = record.documents.get(source)?.texts[0]?.words ?? [];
-      const wordCount = new Set(words.filter((word) => hasStem(word, stems))).size;
-      return { source, relevance: wordCount + (source.id === matchedNeed?.needId ? CONCEPT_MATCH_WORD_COUNT : 0) };
+  // Needs precede notes in `documents`, so the short sentence wins a tie with the note that contains it.
+  return record.documents
+    .flatMap(({ source, field, words }) => {
+      if ('name' in source || (field !== needKind && field !== 'note')) return [];
+      const conceptRelevance = source.id === matchedNeed?.needId ? CONCEPT_MATCH_WORD_COUNT : 0;
+      return { source, relevance: countStems(words, stems) + conceptRelevance };
     })
     .filter(({ relevance }) => relevance > 0)
     .sort((first, second) => second.relevance - first.relevance)

@@ -1,6 +1,6 @@
 import { analyzeWord, analyzeWords, type Word } from '../analysis/words';
 import { getOrCreate } from '../collections';
-import type { Indexes } from '../contactRecords';
+import { extractPhoneDigits, type Indexes } from '../contactRecords';
 import { countPostings, FIELDS, type Field, type Postings, type WordIndex } from './wordIndex';
 
 const FIELD_SCORES: Record<Field, number> = {
@@ -77,7 +77,7 @@ function searchWords(wordIndex: WordIndex, query: string): string[] {
 
 function searchPhones({ records }: Indexes, query: string): string[] {
   // Without its leading zeros, a national or 00-prefixed number is a substring of the international one.
-  const digits = query.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+  const digits = extractPhoneDigits(query).replace(/^0+/, '');
   if (digits.length < MIN_PHONE_DIGIT_COUNT) return [];
   const contactIds: string[] = [];
   records.forEach(({ phoneDigits }, contactId) => {

@@ -11,12 +11,12 @@ const SEARCHED_FIELDS: Record<NeedKind, readonly Field[]> = {
 /** The weight of a word such as "founder" or "small", relative to a subject word that is as rare. */
 const GENERIC_WORD_WEIGHT = 0.25;
 /** The weight of a word that no contact has. Low enough to forgive one paraphrase in a long description. */
-const ABSENT_WORD_WEIGHT = 0.8;
+const ABSENT_WORD_WEIGHT = 0.65;
 /** Contacts are collected from the rarest words until there are this many. Commoner words only add to their scores. */
-const MAX_CONTACT_COUNT = 300;
+const MAX_CONTACT_COUNT = 250;
 
 export type Coverage = {
-  /** Contacts that have the rarest words. */
+  /** The contacts that have the rarest words. */
   findContactIds(isEligible: (contactId: string) => boolean): string[];
   /** The IDF-weighted share of the words that the contact has, from 0 to 1. */
   scoreContact(contactId: string): number;
@@ -25,7 +25,7 @@ export type Coverage = {
 type WordLookup = { weight: number; postings: ReadonlyMap<string, number>[]; hasWord(contactId: string): boolean };
 
 /** A note repeats the seeks that were taken from it, and someone who seeks a thing does not have it. */
-export function createWordTest(wordIndex: WordIndex, word: Word, needKind: NeedKind): (contactId: string) => boolean {
+function createWordTest(wordIndex: WordIndex, word: Word, needKind: NeedKind): (contactId: string) => boolean {
   const fields = SEARCHED_FIELDS[needKind];
   const ownPostings = fields
     .filter((field) => field !== 'note')
@@ -34,19 +34,18 @@ export function createWordTest(wordIndex: WordIndex, word: Word, needKind: NeedK
   const notes = fields.includes('note') ? wordIndex.getPostings('note', word) : undefined;
   const seeks = wordIndex.getPostings('seek', word);
   const resolvedSeeks = wordIndex.getPostings('resolvedSeek', word);
-  return (contactId) =>
-    (notes?.has(contactId) && !seeks.has(contactId) && !resolvedSeeks.has(contactId)) ||
-    ownPostings.some((postings) => postings.has(contactId));
+  return (contactId) => {
+    for (const postings of ownPostings) if (postings.has(contactId)) return true;
+    return notes !== undefined && notes.has(contactId) && !seeks.has(contactId) && !resolvedSeeks.has(contactId);
+  };
 }
 
 function createLookup({ records, wordIndex }: Indexes, word: Word, needKind: NeedKind): WordLookup {
   const count = countPostings(wordIndex, word);
   const idf = Math.log(2 + records.size / Math.max(1, count));
+  const isServiceWord = word.serviceType !== undefined && word.serviceType !== 'companionship';
   const isSpecific =
-    word.isSubject ||
-    word.serviceType !== undefined ||
-    word.nameType !== undefined ||
-    wordIndex.getPostings('name', word).size > 0;
+    word.isSubject || isServiceWord || word.nameType !== undefined || wordIndex.getPostings('name', word).size > 0;
   return {
     weight: idf * (isSpecific ? 1 : GENERIC_WORD_WEIGHT) * (count > 0 ? 1 : ABSENT_WORD_WEIGHT),
     postings: SEARCHED_FIELDS[needKind].map((field) => wordIndex.getPostings(field, word)),
@@ -69,9 +68,11 @@ export function createCoverage(indexes: Indexes, words: readonly Word[], needKin
   function findContactIds(isEligible: (contactId: string) => boolean): string[] {
     const contactIds = new Set<string>();
     for (const { postings, hasWord } of lookups) {
-      if (contactIds.size >= MAX_CONTACT_COUNT) break;
-      for (const contactId of postings.flatMap((entries) => [...entries.keys()])) {
-        if (isEligible(contactId) && hasWord(contactId)) contactIds.add(contactId);
+      for (const fieldPostings of postings) {
+        for (const contactId of fieldPostings.keys()) {
+          if (contactIds.size >= MAX_CONTACT_COUNT) return [...contactIds];
+          if (isEligible(contactId) && hasWord(contactId)) contactIds.add(contactId);
+        }
       }
     }
     return [...contactIds];

@@ -4,7 +4,7 @@ import { analyzeMeaning, analyzeText, type Meaning } from '../analysis/meaning';
 import { analyzeWord, analyzeWords, listParts, type Word } from '../analysis/words';
 import { removeDuplicates } from '../collections';
 import { getLexicon } from '../taxonomy/lexicon';
-import { countPostings, type WordIndex } from './wordIndex';
+import { countPostings, type Field, type WordIndex } from './wordIndex';
 
 export type RetrievalRequest = { question: string; searchTerms: readonly string[]; needKind: NeedKind };
 
@@ -31,6 +31,8 @@ const MIN_CORRECTED_LENGTH = 5;
 const MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS = 3;
 const MIN_LONG_WORD_LENGTH = 9;
 
+const CLOSING_PLACE = /\b(?:in|near) (\p{Lu}\p{Ll}+)\??$/u;
+
 function isUnknown(wordIndex: WordIndex, word: Word): boolean {
   return (
     word.isSubject &&
@@ -44,8 +46,11 @@ function isUnknown(wordIndex: WordIndex, word: Word): boolean {
 
 /** The nearest word of the contacts or the taxonomy. Among equally near words, the most frequent one. */
 function correctWord(wordIndex: WordIndex, word: Word): Word {
-  const corrections = [wordIndex.dictionary, getLexicon().dictionary]
-    .flatMap((dictionary) => dictionary.findCorrections(word.key))
+  // Two edits turn many a correct word into a taxonomy term: "drowning" into "drawing".
+  const termCorrections = getLexicon()
+    .dictionary.findCorrections(word.key)
+    .filter(({ distance }) => distance === 1 || word.key.length >= MIN_LONG_WORD_LENGTH);
+  const corrections = [...wordIndex.dictionary.findCorrections(word.key), ...termCorrections]
     .map(({ key, distance }) => ({ word: analyzeWord(key), distance }))
     .sort(
       (first, second) =>
@@ -64,15 +69,17 @@ function correctSpelling(wordIndex: WordIndex, words: readonly Word[]): Word[] {
   return words.map((word) => (misspelled.includes(word) ? correctWord(wordIndex, word) : word));
 }
 
-function findPlace(wordIndex: WordIndex, words: readonly Word[]): Word | undefined {
-  const isContactPlace = (word: Word): boolean =>
-    wordIndex.getPostings('homeCity', word).size + wordIndex.getPostings('familyLocation', word).size > 0;
-  return (
-    words.find((word) => word.nameType === 'city' && wordIndex.getPostings('name', word).size === 0) ??
-    words.find(
-      (word, index) => words[index - 1]?.functionClass === 'preposition' && !word.functionClass && isContactPlace(word),
-    )
-  );
+/** A listed city, a place that some contact has, or an unknown capitalized word in a closing "in …". */
+function findPlace(wordIndex: WordIndex, words: readonly Word[], question: string): Word | undefined {
+  const countContacts = (field: Field, word: Word): number => wordIndex.getPostings(field, word).size;
+  const isCity = (word: Word): boolean => word.nameType === 'city' && countContacts('name', word) === 0;
+  const isContactPlace = (word: Word, index: number): boolean =>
+    words[index - 1]?.functionClass === 'preposition' &&
+    countContacts('homeCity', word) + countContacts('familyLocation', word) > 0;
+  const closingWord = analyzeWord(CLOSING_PLACE.exec(question.trim())?.[1] ?? '.');
+  const isUnlistedPlace = (word: Word): boolean =>
+    word === closingWord && isUnknown(wordIndex, word) && word.parts.length === 0;
+  return words.find(isCity) ?? words.find(isContactPlace) ?? words.find(isUnlistedPlace);
 }
 
 /** A compound that no contact has is looked up by its parts. */
@@ -87,7 +94,7 @@ function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
 export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, needKind }: RetrievalRequest): Question {
   const { familyWords, recollectionWords } = getLexicon();
   const words = correctSpelling(wordIndex, analyzeWords(question).slice(0, MAX_WORD_COUNT));
-  const place = findPlace(wordIndex, words);
+  const place = findPlace(wordIndex, words, question);
   const meaning = analyzeMeaning(words, 'seek');
   const isAboutFamily = meaning.subjectStems.length <= 2 && words.some(({ key }) => familyWords.has(key));
   return {

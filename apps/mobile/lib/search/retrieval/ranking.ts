@@ -3,13 +3,15 @@ import { WEIGHT } from '../analysis/weights';
 import type { Indexes } from '../contactRecords';
 import type { IndexedNeed } from '../matching/needIndex';
 import { MATCH_THRESHOLD } from '../matching/scoring';
+import { isJobConcept } from '../taxonomy/concepts';
 import { createCoverage } from './coverage';
 import type { Question } from './question';
 
 export type RankedContact = { contactId: string; score: number; need: IndexedNeed | undefined };
 
 const ANSWER_THRESHOLD = 0.5;
-const MIN_ANSWER_COVERAGE = 0.58;
+/** The share of its words that answers a question. A description is often paraphrased, so it needs less. */
+const MIN_COVERAGE = { service: 0.75, description: 0.55 };
 const MIN_CONCEPT_SCORE = 0.35;
 const MAX_CONTACT_COUNT = 60;
 const SEARCH_TERM_WEIGHT = 0.9;
@@ -34,6 +36,18 @@ function combineSignals(first: number, second: number): number {
   return floor + (stronger - floor) * (1 - SECOND_SIGNAL_SHARE * (1 - Math.min(first, second)));
 }
 
+/** False for a description of a person, and for "I'm in Lisbon next week, who could I have coffee with?". */
+function asksForService({ meaning, needKind, isRecollection }: Question): boolean {
+  const main = findMainConcept(meaning);
+  if (needKind === 'seek') return true;
+  if (isRecollection || main === undefined) return false;
+  // "Who plays the tuba?" can ask for a remembered detail.
+  return (
+    meaning.serviceTypes.some((type) => type !== 'companionship') ||
+    (main.weight === WEIGHT.primary && isJobConcept(main.concept))
+  );
+}
+
 function matchConcepts(
   { needIndex, records }: Indexes,
   question: Question,
@@ -51,7 +65,8 @@ function matchConcepts(
     });
     for (const { need, score: needScore } of found) {
       const { contactId } = need;
-      const isSuperseded = need.needId === null && records.get(contactId)?.needs.some(({ kind }) => kind === 'offer');
+      const isSuperseded =
+        need.needId === null && records.get(contactId)?.documents.some(({ field }) => field === 'offer');
       const score = needScore * (isTerm ? SEARCH_TERM_WEIGHT : 1) * (isSuperseded ? SUPERSEDED_ROLE_WEIGHT : 1);
       if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { contactId, score, need });
     }
@@ -63,28 +78,22 @@ function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: st
   const conceptMatches = matchConcepts(indexes, question, isEligible);
   const coverage = createCoverage(indexes, question.words, question.needKind);
   const termCoverage = createCoverage(indexes, question.termWords, question.needKind);
+  const minCoverage = asksForService(question) ? MIN_COVERAGE.service : MIN_COVERAGE.description;
   const contactIds = new Set([
     ...conceptMatches.keys(),
     ...coverage.findContactIds(isEligible),
-    ...termCoverage.findContactIds(isEligible),
+    ...termCoverage.findContactIds(isEligible).slice(0, MAX_CONTACT_COUNT),
   ]);
   return [...contactIds].map((contactId) => {
     const match = conceptMatches.get(contactId);
     const conceptScore = calibrateScore(match?.score ?? 0, MATCH_THRESHOLD);
     const wordScore = Math.max(
-      calibrateScore(coverage.scoreContact(contactId), MIN_ANSWER_COVERAGE),
+      calibrateScore(coverage.scoreContact(contactId), minCoverage),
       termCoverage.scoreContact(contactId) * CANDIDATE_ONLY_FACTOR,
     );
     const score = combineSignals(conceptScore * (question.isRecollection ? CANDIDATE_ONLY_FACTOR : 1), wordScore);
     return { contactId, score, need: match?.need };
   });
-}
-
-/** "I'm in Lisbon for a conference, who could I have coffee with?" asks for a place and nothing else. */
-function asksForService({ meaning, needKind }: Question): boolean {
-  const mainConcept = findMainConcept(meaning);
-  const kind = mainConcept?.weight === WEIGHT.primary ? mainConcept.concept.kind : undefined;
-  return kind === 'service' || kind === 'skill' || meaning.serviceTypes.length > 0 || needKind === 'seek';
 }
 
 function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Question['place']>): RankedContact[] {

@@ -37,20 +37,24 @@ function getTerm(field: Field, word: Word): string {
   return field === 'name' ? word.key : word.stem;
 }
 
+function createMap<Value>(): Map<string, Value> {
+  return new Map();
+}
+
 export function createWordIndex(): WordIndex {
   const dictionary = createDictionary();
   const termsByField = new Map<Field, Map<string, Map<string, number>>>();
 
   function update(contactId: string, field: Field, words: readonly Word[], change: 1 | -1): void {
-    const terms = getOrCreate(termsByField, field, () => new Map<string, Map<string, number>>());
+    const terms = getOrCreate(termsByField, field, createMap<Map<string, number>>);
     for (const word of words) {
       dictionary.add(word.key);
       const term = getTerm(field, word);
-      const postings = getOrCreate(terms, term, () => new Map<string, number>());
+      const postings = getOrCreate(terms, term, createMap<number>);
       const count = (postings.get(contactId) ?? 0) + change;
       if (count > 0) postings.set(contactId, count);
-      else postings.delete(contactId);
-      if (postings.size === 0) terms.delete(term);
+      else if (postings.size > 1) postings.delete(contactId);
+      else terms.delete(term);
       if (word.parts.length > 0 && !isProperNameField(field)) update(contactId, field, word.parts, change);
     }
   }

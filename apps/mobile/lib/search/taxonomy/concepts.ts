@@ -9,6 +9,8 @@ const RELATION = {
   sibling: 0.4,
 };
 
+const MIN_BROAD_SPECIALITY_COUNT = 4;
+
 export function createConcept(id: string, { en, de, kind, isLocal }: ConceptDefinition): Concept {
   return {
     id,
@@ -27,6 +29,15 @@ export function getConcept(concepts: ReadonlyMap<string, Concept>, id: string): 
   return concept;
 }
 
+export function isJobConcept({ kind }: Concept): boolean {
+  return kind === 'service' || kind === 'skill';
+}
+
+/** True for a field such as law or design, whose providers usually cover one speciality. */
+export function isBroadConcept({ specialityCount }: Concept): boolean {
+  return specialityCount >= MIN_BROAD_SPECIALITY_COUNT;
+}
+
 function relateConcepts(first: Concept, second: Concept, forward: number, backward = forward): void {
   first.relations.set(second, Math.max(forward, first.relations.get(second) ?? 0));
   second.relations.set(first, Math.max(backward, second.relations.get(first) ?? 0));
@@ -38,6 +49,9 @@ export function linkConcept(concepts: ReadonlyMap<string, Concept>, id: string, 
   relateConcepts(concept, concept, RELATION.same);
   for (const otherId of definition.equivalents ?? []) {
     relateConcepts(concept, getConcept(concepts, otherId), RELATION.equivalent);
+  }
+  for (const otherId of definition.servedBy ?? []) {
+    relateConcepts(concept, getConcept(concepts, otherId), RELATION.equivalent, RELATION.related);
   }
   for (const otherId of definition.related ?? []) {
     relateConcepts(concept, getConcept(concepts, otherId), RELATION.related);

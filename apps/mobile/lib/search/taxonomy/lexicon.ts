@@ -21,14 +21,14 @@ export type Lexicon = WordLists & {
 };
 
 function addTerm(lexicon: Lexicon, concept: Concept, strength: TermStrength, text: string): void {
-  const keys = splitText(text)
-    .map(getWordKey)
-    .filter((key) => !lexicon.functionWords.has(key));
+  const allKeys = splitText(text).map(getWordKey);
+  const keys = allKeys.filter((key) => !lexicon.functionWords.has(key));
+  const hasConjunction = allKeys.some((key) => lexicon.functionWords.get(key) === 'conjunction');
   const stems = keys.map((key) => getOrCreate(lexicon.stemsByKey, key, () => stemWord(key)));
   for (const stem of stems) lexicon.termStems.add(stem);
   if (strength === 'strong') keys.forEach(lexicon.dictionary.add);
   const terms = stems.length === 1 ? lexicon.wordTerms : lexicon.phraseTerms;
-  getOrCreate(terms, stems.slice(0, 2).join(' '), () => []).push({ concept, strength, keys, stems });
+  getOrCreate(terms, stems.slice(0, 2).join(' '), () => []).push({ concept, strength, keys, stems, hasConjunction });
 }
 
 function addTerms(lexicon: Lexicon, concept: Concept, definition: ConceptDefinition): void {

@@ -21,6 +21,8 @@ export type ConceptDefinition = {
   parent?: string;
   /** Ids of concepts whose providers serve this need too, and the reverse. */
   equivalents?: readonly string[];
+  /** Ids of concepts whose providers serve this need, but not the reverse. */
+  servedBy?: readonly string[];
   /** Ids of concepts that make a candidate for a question, but no intro. */
   related?: readonly string[];
   terms?: string;
@@ -52,4 +54,6 @@ export type Term = {
   /** Word keys, without function words. */
   keys: readonly string[];
   stems: readonly string[];
+  /** The term may span a conjunction, because it has one itself: "sound and lighting". */
+  hasConjunction: boolean;
 };

@@ -12,7 +12,7 @@ export const FUNCTION_WORDS = {
     under via per like of im ins am an ans auf bei beim mit ohne von vom aus nach um über unter zwischen gegen durch
     wegen zum zur vor seit ab bis`,
   /** Starts the clause that states what is needed. */
-  request: `need needs needed want wants wanted looking seeks seeking searching hunting wishes requires
+  request: `need needs needed want wants wanted looking seeks seeking seek searching hunting wishes requires
     sucht suche suchen gesucht braucht brauche brauchen bräuchte benötigt benötige möchte möchten will wünscht`,
   filler: `a the this that these those some any each every all both i me my mine we us our you your he him his she her
     they them their its who whom whose which what where how why there here is are was were be been being am has have
@@ -63,7 +63,23 @@ export const GENERIC_WORDS = `help advice advise advisor adviser consult consult
   andere kunde kunden projekt bereich branche markt lösung nähe zwei drei vier fünf sechs zeit tag woche wochenende
   monat jahr jahre heute morgen abend frühjahr sommer herbst montag dienstag mittwoch donnerstag freitag samstag
   sonntag januar februar märz mai juni juli oktober dezember sohn tochter mutter vater eltern schwester bruder kind
-  kinder erwachsene anfänger familie`;
+  kinder erwachsene anfänger familie
+  maintenance cost price rate budget system setup opinion feedback input insight access detail level quality kosten along above behind ahead well simple easy hard clear high low large huge tiny modern classic main whole entire current recent previous ex
+  next upcoming own single same different similar certain serious terrible awful bad poor constant complete total
+  perfect ideal suitable trustworthy skilled capable competent talented strong solid excellent brilliant willing
+  ready sure spare extra enough half couple dozen thousand mid size sized medium ambitious active busy friendly
+  become became come came leave left bring brought turn feel felt seem hear heard see saw wish stop finish begin
+  continue decide expect happen like enjoy hate dread worry worried afraid fed tired lost lose wonder figure serve
+  act cope rely depend reach connect point refer chat catch grab mind care matter check review redo update upgrade
+  change replace add fix launch grow scale boost increase reduce cut save win land close join host hold
+  mostly usually often sometimes always lately recently soon later ago anymore properly personally directly together
+  abroad nearby somewhere anywhere everywhere else really actually probably maybe rather almost nearly twice once
+  daily weekly monthly yearly annual startup sme brand product organisation organization group member employee
+  ehemalig früher aktuell bisher neu einfach schwer hoch richtig komplett ganze erste zweite gleich verschieden
+  kompetent fähig vernünftig bezahlbar mittelständisch mittelstand regelmäßig gelegentlich nebenbei inzwischen
+  unbedingt demnächst bereits seit lange kurz oft weiß wissen sagen sagt sehen sieht stehen steht bleiben holen
+  bekommen bekommt überlegt versucht denkt klären prüfen schwerpunkt kapazität kapazitäten termin termine produkt
+  mitarbeiter problem probleme ärger tipp tipps`;
 
 /** Mark a question that describes a remembered person instead of a need. */
 export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember

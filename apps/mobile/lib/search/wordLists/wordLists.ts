@@ -45,8 +45,11 @@ function parseAliases(list: string): Map<string, string> {
 }
 
 export function* compileWordLists(): Generator<void, WordLists> {
-  const genericStems = new Set(parseKeys(GENERIC_WORDS).map(stemWord));
-  yield;
+  const genericStems = new Set<string>();
+  for (const line of GENERIC_WORDS.split(/\n\s*/)) {
+    for (const key of parseKeys(line)) genericStems.add(stemWord(key));
+    yield;
+  }
   const serviceWordsByStem: WordLists['serviceWordsByStem'] = new Map();
   for (const [key, serviceType] of parseClasses(SERVICE_TYPE_WORDS)) {
     getOrCreate(serviceWordsByStem, stemWord(key), () => []).push({ key, serviceType });

@@ -130,4 +130,24 @@ export const ARTS: Domain = {
     de: 'Bühnenbild',
     terms: 'stage design, props, scenography, requisite, bühnenbildner',
   },
+  furnitureCaning: {
+    en: 'chair caning',
+    de: 'Stuhlflechterei',
+    terms: 'caning, wicker, rattan, basket weaving, korbflechter, flechten',
+  },
+  taxidermy: { en: 'taxidermy', de: 'Tierpräparation', terms: 'taxidermist, präparator' },
+  tents: {
+    en: 'sails and tarpaulins',
+    de: 'Segelmacherei',
+    kind: 'object',
+    terms: 'sailmaker, tarpaulin, segelmacher, persenning',
+  },
+  origami: { en: 'paper crafts', de: 'Papierkunst', kind: 'object', terms: 'origami, papermaking, basteln' },
+  printmaking: {
+    en: 'printmaking',
+    de: 'Druckgrafik',
+    kind: 'object',
+    terms: 'linocut, etching, woodcut, linolschnitt, radierung',
+  },
+  typewriters: { en: 'typewriters', de: 'Schreibmaschinen', kind: 'object' },
 };

@@ -4,11 +4,13 @@ export const EDUCATION: Domain = {
   tutoring: {
     en: 'tutoring',
     de: 'Nachhilfe',
+    kind: 'skill',
     isLocal: true,
     terms: `tutor, homework, exam preparation, exam prep, nachhilfelehrer, hausaufgaben, prüfungsvorbereitung,
       private tutor, gcse, nachhilfeunterricht`,
     weakTerms: 'chemistry, abitur',
-    problemTerms: 'grades, failing, exams, noten, versetzung, klassenarbeit, school marks, sitzenbleiben',
+    problemTerms: `grades, failing, exams, noten, versetzung, klassenarbeit, school marks, sitzenbleiben,
+      struggling school, behind school, schlechte noten, schule schwer, exam`,
   },
   maths: {
     en: 'maths tutoring',
@@ -42,7 +44,7 @@ export const EDUCATION: Domain = {
     kind: 'skill',
     isLocal: true,
     terms: 'dyslexia, dyslexic, dyscalculia, legasthenie, dyskalkulie, lrs, lerntherapeut, lerncoach',
-    problemTerms: 'reading spelling',
+    problemTerms: 'reading and spelling, lesen und schreiben, reading, spelling',
   },
   languageLessons: {
     en: 'language lessons',
@@ -51,8 +53,9 @@ export const EDUCATION: Domain = {
     parent: 'tutoring',
     terms: `language teacher, language course, language school, language coach, conversation practice,
       conversation partner, language exchange, sprachkurs, sprachlehrer, sprachschule, tandempartner, sprachtraining,
-      ielts, toefl, daf, language tutor, native speaker`,
-    weakTerms: 'konversation, tandem',
+      ielts, toefl, daf, language tutor`,
+    weakTerms: 'native speaker, konversation, tandem',
+    problemTerms: 'speak fluently, vokabeln, grammar, grammatik',
   },
   testPreparation: {
     en: 'admission test preparation',

@@ -7,8 +7,10 @@ export const ENGINEERING: Domain = {
     related: ['prototyping'],
     terms: `electronics, pcb, circuit board, iot, electrical engineer, hardware engineer, elektronik, platine,
       leiterplatte, elektroingenieur, hardwareentwicklung, circuit design, schematic, schaltung, platinenlayout,
-      hardware design, hardware development, fpga, power electronics`,
+      hardware design, hardware development, fpga, power electronics, designs circuits, entwickelt platinen,
+      elektronikentwickler, schaltungsdesign`,
     weakTerms: 'hardware',
+    problemTerms: 'prototype board',
   },
   firmware: {
     en: 'embedded software',
@@ -47,7 +49,8 @@ export const ENGINEERING: Domain = {
     de: 'Prototypenbau',
     equivalents: ['printing3d'],
     related: ['manufacturing'],
-    terms: 'prototype, makerspace, prototyp, 3d druck',
+    terms: 'prototype, makerspace, prototyp, 3d druck, builds prototypes, funktionsmuster',
+    problemTerms: 'physical model, mock up, first sample, muster',
   },
   printing3d: {
     en: '3D printing',
@@ -104,6 +107,7 @@ export const ENGINEERING: Domain = {
   labSpace: {
     en: 'laboratory space',
     de: 'Laborflächen',
+    kind: 'object',
     isLocal: true,
     terms: 'lab space, wet lab, lab bench, cleanroom, reinraum, laborplatz',
   },

@@ -9,9 +9,11 @@ export const FOOD: Domain = {
     terms: `caterer, caters, cater, buffet, private chef, food truck, finger food, office lunch, partyservice,
       verpflegung, fingerfood, foodtruck, canapes, canapés, häppchen, food guests, food party, food wedding,
       food event, feed guests, essen gäste, essen feier, cook guests, mietkoch, personal chef, canteen, kantine,
-      mittagessen`,
+      mittagessen, cooks events, cooks weddings, cooks parties, kocht feiern, kocht events, supper club, buffets,
+      event catering, wedding catering, corporate catering`,
     weakTerms: 'chef, cook, cooks, food, koch, köchin, kocht, essen',
-    problemTerms: 'feed, guests, gäste, verköstigen, bewirten, bewirtung, lunch, dinner',
+    problemTerms: `feed, guests, gäste, verköstigen, bewirten, bewirtung, lunch, dinner, feed people, food people,
+      essen personen, verpflegen`,
   },
   cookingClasses: {
     en: 'cooking classes',
@@ -116,8 +118,8 @@ export const FOOD: Domain = {
     de: 'Lebensmittelsicherheit',
     kind: 'skill',
     terms: `haccp, food hygiene, food labelling, food law, ifs audit, lebensmittelrecht, hygienekonzept,
-      lebensmittelhygiene, allergen labelling, nährwertkennzeichnung`,
-    problemTerms: 'health inspector',
+      lebensmittelhygiene, allergen labelling, nährwertkennzeichnung, hygiene inspection, lebensmittelkontrolle`,
+    problemTerms: 'health inspector, hygiene',
   },
   foodDevelopment: {
     en: 'food product development',
@@ -138,5 +140,11 @@ export const FOOD: Domain = {
     de: 'Gastrotechnik',
     kind: 'object',
     terms: 'kitchen equipment, großküchentechnik, gastrobedarf, pizza oven',
+  },
+  vending: {
+    en: 'vending machines',
+    de: 'Verkaufsautomaten',
+    kind: 'object',
+    terms: 'snackautomat, water cooler, wasserspender',
   },
 };

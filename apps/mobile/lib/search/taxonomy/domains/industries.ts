@@ -13,7 +13,7 @@ export const INDUSTRIES: Domain = {
     de: 'Hotellerie',
     kind: 'industry',
     related: ['holidayHome'],
-    terms: 'hotel, hotelier, guesthouse, hostel, gästehaus, bed breakfast',
+    terms: 'hotel, hotelier, guesthouse, hostel, gästehaus, bed and breakfast',
   },
   retail: {
     en: 'retail',
@@ -72,7 +72,7 @@ export const INDUSTRIES: Domain = {
     en: 'mining',
     de: 'Bergbau',
     kind: 'industry',
-    terms: 'oil gas, quarry, steinbruch, raw materials, rohstoffe',
+    terms: 'quarry, steinbruch, raw materials, rohstoffe, oil and gas',
   },
   fintech: { en: 'fintech', de: 'Fintech', kind: 'industry', terms: 'insurtech, financial services, neobank' },
   saas: {

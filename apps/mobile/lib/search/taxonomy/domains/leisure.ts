@@ -6,7 +6,7 @@ export const LEISURE: Domain = {
     en: 'board games',
     de: 'Brettspiele',
     kind: 'object',
-    terms: 'tabletop, dungeons dragons, game night, spieleabend, pen paper',
+    terms: 'tabletop, game night, spieleabend, dungeons and dragons, pen and paper',
   },
   cardGames: {
     en: 'card games',
@@ -71,7 +71,7 @@ export const LEISURE: Domain = {
     en: 'make-up',
     de: 'Make-up',
     isLocal: true,
-    terms: 'makeup, make up artist, bridal makeup, visagist, maskenbildner, schminken, brautstyling',
+    terms: 'makeup, make up artist, bridal makeup, visagist, maskenbildner, schminken, brautstyling, hair and make up',
   },
   nails: {
     en: 'nail care',
@@ -97,8 +97,8 @@ export const LEISURE: Domain = {
     isLocal: true,
     terms: `tailor, seamstress, alterations, dressmaker, bespoke suit, schneider, maßanzug, hem, made measure suit,
       alter dress, alter suit, änderungsschneiderei, maßschneider, kleid ändern, hose kürzen, mend clothes,
-      clothing repair`,
-    problemTerms: 'suit, anzug, dress, kleid',
+      clothing repair, alters clothes, ändert kleidung, näht kleider`,
+    problemTerms: 'suit, anzug, dress, kleid, trousers, hose, zip, reißverschluss, sleeves, ärmel',
   },
   bridalWear: {
     en: 'bridal wear',

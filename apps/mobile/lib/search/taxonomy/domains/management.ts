@@ -25,7 +25,9 @@ export const MANAGEMENT: Domain = {
     de: 'Mentoring',
     kind: 'skill',
     related: ['coaching', 'board'],
-    terms: 'mentor, mentorship, sparring partner, sparring, mentee, sounding board, sparringspartner, mentorin',
+    terms: `mentor, mentorship, sparring partner, sparring, mentee, sounding board, sparringspartner, mentorin,
+      mentors founders`,
+    problemTerms: 'experienced founder',
   },
   board: {
     en: 'board positions',
@@ -106,7 +108,7 @@ export const MANAGEMENT: Domain = {
       admin support, assistenz, virtuelle assistenz, sekretariat, backoffice, bürokraft, büroservice, manage inbox,
       diary management`,
     weakTerms: 'assistant, paperwork, papierkram',
-    problemTerms: 'inbox, calendar, admin, terminplanung',
+    problemTerms: 'inbox, calendar, admin, terminplanung, scheduling, emails, email',
   },
   quality: {
     en: 'quality management',
@@ -149,7 +151,9 @@ export const MANAGEMENT: Domain = {
     terms: `esg, csrd, carbon footprint, carbon accounting, emissions, co2, b corp, circular economy, net zero,
       sustainability report, life cycle assessment, nachhaltigkeitsbericht, klimabilanz, co2 bilanz,
       kreislaufwirtschaft, ökobilanz, carbon neutral, decarbonisation, scope 3, greenhouse gas, co2 footprint,
-      co2 fußabdruck, klimaneutral, ecovadis, treibhausgas, lca`,
+      co2 fußabdruck, klimaneutral, ecovadis, treibhausgas, lca, calculates emissions, sustainability consulting,
+      esg reporting`,
+    problemTerms: 'footprint, fußabdruck, carbon, klimaziele, green claims',
   },
   carbonOffsets: {
     en: 'carbon offsetting',
@@ -162,7 +166,7 @@ export const MANAGEMENT: Domain = {
     de: 'Politikkontakte',
     kind: 'skill',
     terms: `lobbying, city council, politician, stadtrat, politik, ministerium, stadtverwaltung, lobbyist,
-      policy makers, government relations, bundestag, abgeordnete`,
+      policy makers, government relations, bundestag, abgeordnete, public policy`,
     weakTerms: 'government, ministry, municipality, kommune, public sector',
   },
 };

@@ -4,6 +4,7 @@ export const MUSIC: Domain = {
   musicLessons: {
     en: 'music lessons',
     de: 'Musikunterricht',
+    kind: 'skill',
     isLocal: true,
     related: ['music'],
     terms: `music teacher, music school, musiklehrer, musikschule, music theory, musikalische früherziehung,
@@ -84,9 +85,10 @@ export const MUSIC: Domain = {
     de: 'Livemusik',
     isLocal: true,
     terms: `band, musician, string quartet, live band, musiker, liveband, hochzeitsband, wedding band, cover band,
-      jazz trio, jazz band, plays weddings, play wedding, spielt hochzeiten, partyband`,
+      jazz trio, jazz band, plays weddings, play wedding, spielt hochzeiten, partyband, plays jazz, spielt jazz,
+      trio, quartet, plays events, plays parties`,
     weakTerms: 'music, jazz, musik, singer, sänger',
-    problemTerms: 'play music, music party, music wedding',
+    problemTerms: 'play music, music party, music wedding, musicians',
   },
   dj: {
     en: 'DJ sets',

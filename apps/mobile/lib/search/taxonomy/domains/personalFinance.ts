@@ -10,9 +10,11 @@ export const PERSONAL_FINANCE: Domain = {
       wealth manager, etf, asset management, personal finance, investment advice, investment advisor, invest savings,
       finanzberater, finanzberatung, vermögensberater, vermögensverwaltung, vermögen, anlageberater, ruhestand,
       honorarberater, finanzplanung, ersparnisse, geld anlegen, invest inheritance, index funds, nest egg,
-      private banking, retirement savings, retirement planning, erspartes, sparplan`,
-    weakTerms: 'retirement, savings, depot',
-    problemTerms: 'inherited, retire, aktien, geerbt, sparen, invest money, inherited money, money lying',
+      private banking, retirement savings, retirement planning, erspartes, sparplan, manages money,
+      manages portfolios, manages wealth, money coach, finanzcoach`,
+    weakTerms: 'retirement, depot',
+    problemTerms: `inherited, retire, aktien, geerbt, sparen, invest money, inherited money, money lying, savings,
+      money sitting, windfall, lump sum, geld konto, anlegen`,
   },
   pensions: {
     en: 'pension advice',
@@ -25,9 +27,10 @@ export const PERSONAL_FINANCE: Domain = {
   insurance: {
     en: 'insurance',
     de: 'Versicherungen',
-    terms: 'insurance broker, insurer, insure, versicherung, versicherungsmakler, versichern, versichert, underwriter',
+    terms: `insurance broker, insurer, insure, versicherung, versicherungsmakler, versichern, versichert,
+      underwriter, insures, insurance brokerage`,
     weakTerms: 'cover, coverage',
-    problemTerms: 'liability, insured, policy, absichern, absicherung',
+    problemTerms: 'liability, insured, policy, absichern, absicherung, uninsured, covered, sued client',
   },
   businessInsurance: {
     en: 'business insurance',
