@@ -81,6 +81,7 @@ describe('facts', () => {
     ['ida hat am dritten mai geburtstag', { birthday: { month: 5, day: 3 } }],
     ['Ida, geb. 14.05.1985', { birthday: { month: 5, day: 14, year: 1985 } }],
     ["Her son's birthday is 3 May", {}],
+    ['Buy Ida a birthday present by 3 May', {}],
     ['Ida, phone +49 171 2345678, email ida@example.com', { phone: '+49 171 2345678', email: 'ida@example.com' }],
   ])('reads "%s"', (text, facts) => {
     expect(extract(text).facts).toEqual(facts);
@@ -96,6 +97,7 @@ describe('task', () => {
     ["Book a table for Friday's lunch by tomorrow", 'other', '2027-01-14'],
     ['Ich soll Ida übermorgen das Angebot schicken', 'send', '2027-01-15'],
     ['Bei Ida Ende Januar nachhaken', 'followUp', '2027-01-31'],
+    ['Tomorrow morning, ring Ida', 'call', '2027-01-14'],
     ['Need to send Ida the slides', 'send', undefined],
   ])('reads "%s"', (text, kind, dueAt) => {
     expect(extract(text).task).toEqual({ kind, dueAt, title: expect.any(String) });

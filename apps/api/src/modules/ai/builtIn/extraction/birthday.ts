@@ -2,7 +2,7 @@ import type { Birthday } from '../../../../core/fields';
 import { parseBirthday, skipDate } from '../text/dates';
 import { isSentenceEnd, type Token } from '../text/tokens';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
-import { BIRTHDAY_CUES } from '../vocabulary/dates';
+import { BIRTHDAY_CUES, BIRTHDAY_ITEMS } from '../vocabulary/dates';
 import type { Note, Span } from './note';
 
 export interface BirthdayClause extends Span {
@@ -33,7 +33,7 @@ function isRelativesBirthday(tokens: Token[], cueIndex: number): boolean {
 /** The date follows its cue ("born on 3 May") or, in German, precedes it ("hat am 3. Mai Geburtstag"). */
 export function findBirthdayClause({ tokens }: Note, timeZone: string): BirthdayClause | undefined {
   for (const cue of BIRTHDAY_CUES.matchAll(tokens).slice(0, MAX_CUE_COUNT)) {
-    if (isRelativesBirthday(tokens, cue.start)) continue;
+    if (isRelativesBirthday(tokens, cue.start) || BIRTHDAY_ITEMS.hasWord(tokens[cue.end])) continue;
     const dates = [findDate(tokens, cue.end - 1, 1), findDate(tokens, cue.start, -1)].filter((date) => !!date);
     // A date that touches the cue from the left is nearer than any on the right.
     if (dates[1]?.end === cue.start) dates.reverse();

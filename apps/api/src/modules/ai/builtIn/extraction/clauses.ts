@@ -51,8 +51,10 @@ export function splitClauses(note: Note, name: Span | undefined, excluded: Span[
 
     const cue = isInSpan(name, index) ? undefined : matchCue(note, index);
     const isNewSubject = index === name?.start && isNeedClause(open) && CONJUNCTIONS.hasWord(tokens[index - 1]);
+    // "aber" may follow a verb: "wohnt aber in Münster".
+    const isAdverb = index === open?.bodyStart && isLinkWord(token) && cue?.value === 'aside';
     const isInNeed = cue && isNeedClause(open) && isPartOfNeed(tokens, cue, open.bodyStart);
-    if (open && !isNewSubject && (!cue || isInNeed)) {
+    if (open && !isNewSubject && (!cue || isAdverb || isInNeed)) {
       open.end = index + 1;
       continue;
     }

@@ -2,7 +2,7 @@ import { isDateToken } from '../text/dates';
 import { isBoundary, skipTokensBackward, type Token } from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
 import { CLAUSE_CUES, MANAGEMENT_VERBS } from '../vocabulary/clauseCues';
-import { DATE_CONNECTORS } from '../vocabulary/dates';
+import { BIRTHDAY_CUES, DATE_CONNECTORS } from '../vocabulary/dates';
 import {
   AUXILIARIES,
   CONJUNCTIONS,
@@ -11,13 +11,12 @@ import {
   INDEFINITE_ARTICLES,
   NAME_ARTICLES,
 } from '../vocabulary/grammar';
-import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS, NOTE_OPENERS, POSSESSED_NOUNS } from '../vocabulary/nameCues';
+import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS, NOTE_OPENERS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, VENUE_WORDS } from '../vocabulary/organizations';
 import { CLAUSE_FINAL_TASK_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import { isFirstName, readNameCandidate } from './nameCandidates';
 import type { Note, Span } from './note';
 import { isFunctionWord } from './words';
-import { matchRoleNoun } from './roleNouns';
 
 const MIN_NAME_SCORE = 3;
 const MAX_HONORIFIC_COUNT = 3;
@@ -61,10 +60,10 @@ function getTaskObjectWeight(note: Note, span: Span, leadIndex: number): number 
 
 /** "Dave's accountant" and "Maya's party" are not about Dave or Maya, unless nobody else is named. */
 function isPossessor(tokens: Token[], end: number): boolean {
-  if (tokens[end]?.key !== "'s") return false;
-  const isRelative = CLAUSE_CUES.matchAt(tokens, end + 1)?.value === 'family';
-  const isPossessed = POSSESSED_NOUNS.hasWord(tokens[end + 1]) || VENUE_WORDS.hasWord(tokens[end + 1]);
-  return isRelative || isPossessed || matchRoleNoun(tokens, end + 1) !== undefined;
+  const next = tokens[end + 1];
+  if (tokens[end]?.key !== "'s" || isFunctionWord(next) || BIRTHDAY_CUES.hasWord(next)) return false;
+  const kind = CLAUSE_CUES.matchAt(tokens, end)?.value ?? CLAUSE_CUES.matchAt(tokens, end + 1)?.value;
+  return kind === undefined || kind === 'family';
 }
 
 /** True for the words of a need: "sells garden furniture", "sucht Social Media Hilfe". */

@@ -95,7 +95,8 @@ function skipParticles(note: Note, index: number, partCount: number): number {
   const { tokens } = note;
   const surnameIndex = index + NAME_PARTICLES.skipPhrases(tokens.slice(index, index + MAX_PARTICLE_COUNT), 0);
   if (!isProperNoun(note, surnameIndex)) return index;
-  if (!AMBIGUOUS_PARTICLES.hasWord(tokens[index])) return surnameIndex;
+  const isPatronymic = tokens[index]?.key === 'bin' && isFirstName(note, surnameIndex);
+  if (isPatronymic || !AMBIGUOUS_PARTICLES.hasWord(tokens[index])) return surnameIndex;
 
   const hasSurname = partCount > 1 || (HONORIFICS.hasWord(tokens[index - 2]) && !isFirstName(note, index - 1));
   const isCompany = tokens.slice(surnameIndex, surnameIndex + 2).some((token) => COMPANY_SUFFIXES.hasWord(token));

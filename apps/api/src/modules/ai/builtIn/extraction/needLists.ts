@@ -1,5 +1,6 @@
 import { skipTokens, skipTokensBackward, type Token } from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
+import { AVAILABILITY_WORDS } from '../vocabulary/clauseCues';
 import { COMMON_NOUNS } from '../vocabulary/commonWords';
 import { CONJUNCTIONS, DETERMINERS, INDEFINITE_ARTICLES, NEGATIONS, RELATIVE_PRONOUNS } from '../vocabulary/grammar';
 import { LIST_SEPARATORS } from '../vocabulary/links';
@@ -19,6 +20,7 @@ export function continuesNeed({ tokens }: Note, need: Span, next: Clause): boole
 
   const words = tokens.slice(next.start, next.end);
   if (RELATIVE_PRONOUNS.hasWord(words[0])) return true;
+  if (AVAILABILITY_WORDS.hasWord(words[0]) && words.length > 1) return false;
   if (CITIES.matchAt(tokens, next.start)?.end === next.end || words.some(({ key }) => PHONE_OR_EMAIL.test(key)))
     return false;
 

@@ -67,7 +67,7 @@ function readListedCity(note: Note, clause: Clause, { role, company }: PersonSpa
   const place = clause.kind === 'plain' ? readPlace(note, clause.start) : undefined;
   if (place?.end !== clause.end || isInSpan(role, place.start)) return undefined;
   const followsPerson = [role, company].some((span) => span?.end === clause.start - 1);
-  const isInSentence = note.isCased && note.tokens[clause.start - 1]?.key !== '.';
+  const isInSentence = !note.isCased || note.tokens[clause.start - 1]?.key !== '.';
   return CITIES.matchAt(note.tokens, clause.start) || (followsPerson && isInSentence) ? place : undefined;
 }
 

@@ -1,76 +1,28 @@
 import type { TaskKind } from '../../schemas';
-import { isDateToken, skipDate } from '../text/dates';
-import type { PhraseMatch } from '../text/PhraseTable';
-import { isBoundary, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
+import { skipDate } from '../text/dates';
+import { isBoundary, skipTokens, skipTokensBackward } from '../text/tokens';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
-import {
-  AUXILIARIES,
-  CONJUNCTIONS,
-  DETERMINERS,
-  NEGATIONS,
-  OBJECT_PRONOUNS,
-  OWNER_OBJECTS,
-} from '../vocabulary/grammar';
+import { DATE_CONNECTORS } from '../vocabulary/dates';
+import { AUXILIARIES, NEGATIONS, OBJECT_PRONOUNS } from '../vocabulary/grammar';
 import { COMMITMENT_LINKS } from '../vocabulary/links';
-import { ROLE_ADJECTIVES } from '../vocabulary/professions';
 import {
   CLAUSE_FINAL_TASK_VERBS,
   COMMITMENTS,
   FUTURE_MARKERS,
   OBLIGATIONS,
-  REFLEXIVE_TASK_VERBS,
   TASK_NOUNS,
   TASK_OBJECTS,
   TASK_PHRASES,
   TASK_VERBS,
 } from '../vocabulary/taskCues';
+import { isDoneToOwner, isInstruction, isNotOwnersAction, isNoun } from './instructions';
 import { isInSpan, type Note, type Span } from './note';
-import { isFunctionWord } from './words';
-import { findLeadStart, findTaskEnd, MAX_TASK_LENGTH } from './taskBounds';
+import { findDetachedDateStart, findLeadStart, findTaskEnd, MAX_TASK_LENGTH } from './taskBounds';
 
 export interface TaskClause extends Span {
   kind: TaskKind;
   /** Where the title begins: after "remind me to" or "I should". */
   titleStart: number;
-}
-
-function isDoneToOwner(words: Token[]): boolean {
-  return words.some((word) => OWNER_OBJECTS.hasWord(word)) && !words.some((word) => REFLEXIVE_TASK_VERBS.hasWord(word));
-}
-
-/** True for "she will call", "wants to book", "no need to follow up" and "will send me". */
-function isNotOwnersAction(tokens: Token[], verb: Span, leadStart: number, name: Span | undefined): boolean {
-  const subjectEnd = skipTokensBackward(tokens, leadStart, (token, index) => {
-    return leadStart - index <= 2 && AUXILIARIES.hasWord(token);
-  });
-  const cueBefore = CLAUSE_CUES.matchBefore(tokens, subjectEnd)?.value ?? '';
-  const hasNamedSubject = name?.end === subjectEnd && (subjectEnd < leadStart || tokens[leadStart]?.key === 'will');
-  const previous = tokens[leadStart - 1];
-  if (hasNamedSubject || ['contactSubject', 'seek', 'offer'].includes(cueBefore)) return true;
-  return previous?.key === 'to' || NEGATIONS.hasWord(previous) || isDoneToOwner(tokens.slice(verb.start, verb.end + 1));
-}
-
-/** True for "a call", "call with Tom", "phone: 0171…" and "email is…". */
-function isNoun(tokens: Token[], verb: Span): boolean {
-  const next = tokens[verb.end];
-  const isLabel = /^(?:\+|\d{3,}|.+@.+)$/.test(tokens[next?.key === ':' ? verb.end + 1 : verb.end]?.key ?? '');
-  const isMeeting = verb.end - verb.start === 1 && ['with', 'mit', 'w/'].includes(next?.key ?? '');
-  const isModified = [DETERMINERS, ROLE_ADJECTIVES].some((table) => table.hasWord(tokens[verb.start - 1]));
-  return isLabel || isMeeting || isModified || AUXILIARIES.hasWord(next);
-}
-
-/** The less specific the verb and its position, the more it needs a person or a date to be an instruction. */
-function isInstruction(tokens: Token[], verb: PhraseMatch<TaskKind>, task: Span, name: Span | undefined): boolean {
-  const next = tokens[verb.end];
-  const hasPerson = OBJECT_PRONOUNS.hasWord(next) || isInSpan(name, verb.end);
-  const hasDate = tokens.slice(task.start, task.end).some(isDateToken);
-  const isSpecific = verb.value !== 'other';
-  const previous = tokens[task.start - 1];
-
-  if (isBoundary(previous))
-    return isSpecific || hasPerson || hasDate || isFunctionWord(next) || task.start < verb.start;
-  if (CONJUNCTIONS.hasWord(previous) && !isSpecific) return hasPerson && hasDate;
-  return hasPerson || (hasDate && (isSpecific || DETERMINERS.hasWord(next)));
 }
 
 function readLeadingVerbTask({ tokens }: Note, index: number, name: Span | undefined): TaskClause | undefined {
@@ -93,8 +45,9 @@ function readFinalVerbTask({ tokens }: Note, index: number): TaskClause | undefi
   if (!verb) return undefined;
 
   const clauseStart = skipTokensBackward(tokens, index, (token, next) => {
-    const isCue = CLAUSE_CUES.matchAt(tokens, next) !== undefined && !OBJECT_PRONOUNS.hasWord(token);
-    return index - next < MAX_TASK_LENGTH && !isBoundary(token) && !isCue && token.key !== 'will';
+    const isCue = (CLAUSE_CUES.matchAt(tokens, next) || AUXILIARIES.hasWord(token)) && !OBJECT_PRONOUNS.hasWord(token);
+    if (DATE_CONNECTORS.hasWord(token)) return index - next < MAX_TASK_LENGTH;
+    return index - next < MAX_TASK_LENGTH && !isBoundary(token) && !isCue;
   });
   const start = isBoundary(tokens[clauseStart - 1])
     ? clauseStart
@@ -147,7 +100,7 @@ export function findTaskClauses(note: Note, name: Span | undefined): TaskClause[
       readFinalVerbTask(note, index) ??
       readNounTask(note, index);
     if (!clause) continue;
-    clauses.push(refineKind(note, clause));
+    clauses.push({ ...refineKind(note, clause), start: findDetachedDateStart(note.tokens, clause.start) });
     index = Math.max(index, clause.end - 1);
   }
   return clauses;

@@ -20,7 +20,9 @@ function startsStatement(tokens: Token[], index: number): boolean {
 export function findTaskEnd(tokens: Token[], start: number): number {
   return skipTokens(tokens, start, (token, index) => {
     if (index - start >= MAX_TASK_LENGTH || isSentenceEnd(token) || startsStatement(tokens, index)) return false;
-    return !isBoundary(token) || token.key === ':' || skipDate(tokens, index + 1) > index + 1;
+    if (!isBoundary(token) || token.key === ':') return true;
+    const dateStart = DISCOURSE_WORDS.skipPhrases(tokens, index + 1);
+    return skipDate(tokens, dateStart) > dateStart;
   });
 }
 
@@ -30,4 +32,12 @@ export function findLeadStart(tokens: Token[], end: number): number {
     const isLead = DISCOURSE_WORDS.hasWord(token) || DATE_CONNECTORS.hasWord(token) || isDateToken(token);
     return isLead && end - index < MAX_TASK_LENGTH;
   });
+}
+
+/** Returns the start of a date that stands alone before the task at `start` ("Tomorrow, ring Ida"), or `start`. */
+export function findDetachedDateStart(tokens: Token[], start: number): number {
+  if (start === 0 || !isBoundary(tokens[start - 1])) return start;
+  const dateStart = findLeadStart(tokens, start - 1);
+  const standsAlone = isBoundary(tokens[dateStart - 1]) && tokens[dateStart - 1]?.key !== ':';
+  return standsAlone && !tokens.slice(start, start + MAX_TASK_LENGTH).some(isDateToken) ? dateStart : start;
 }

@@ -61,7 +61,7 @@ export const CLAUSE_CUES = new PhraseTable({
   contrast: 'sondern, but rather, instead',
   aside: `
     but, because, since, although, didnt catch|get, forgot, so that's, said, says
-    mentioned, loves, likes, enjoys, plays, hiring freeze, happy|glad to have|meet|see|hear, kein bedarf, nice|great|lovely|good guy|chat|conversation|person|woman
+    mentioned, loves, likes, enjoys, plays, hiring freeze, business partner, happy|glad to have|meet|see|hear, kein bedarf, nice|great|lovely|good guy|chat|conversation|person|woman
     speaks, thinks, seems, remembers, misses, hates, prefers, wears, drinks, eats, collects, travels, goes, comes, gets
     takes, keeps, starts, leaves, spends, feels, sounds, looks, reads, watches, follows, visits, flies, drives, cycles
     aber, weil, obwohl, mag, liebt, spielt, meinte, sagte, erzählte`,

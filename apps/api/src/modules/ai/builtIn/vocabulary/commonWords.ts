@@ -16,7 +16,7 @@ export const COMMON_NOUNS = definePhrases(`
 
 /** Other frequent words of notes that are never part of a name, beyond those of the cue and grammar tables. */
 export const COMMON_WORDS = definePhrases(`
-  here, what, when, where, which, how, why, if, than, whose, whom, lot, lots, more, most, many, much, few, other, same
+  let, here, what, when, where, which, how, why, if, than, whose, whom, lot, lots, more, most, many, much, few, other, same
   such, each, every, someone, somebody, something, anyone, everyone, yesterday, earlier, later, ago, morning, afternoon
   evening, soon, asap, time, finally, briefly, randomly, chat, chatted, chatting, talk, talked, talking, spoke, speaking
   conversation, coffee, tea, beer, quick, caught, ran, bumped, sat, seated, stood, went, got, came, shared, visited, hung

@@ -97,7 +97,11 @@ export const DEADLINE_WORDS = definePhrases('by, before, bis, spätestens');
 
 /** Words that join the parts of a date, or lead into one. */
 export const DATE_CONNECTORS = definePhrases(`
-  on, the, of, in, by, before, until, this, early, am, bis, den, dem, zum, spätestens, diese, diesen, kommenden, anfang`);
+  on, the, of, in, by, before, until, this, early, am, bis, den, dem, zum, spätestens, diese, diesen, kommenden, anfang
+  morning, afternoon, evening, früh, vormittag, nachmittag`);
+
+/** After "birthday", these name a thing whose date is not the birthday. */
+export const BIRTHDAY_ITEMS = definePhrases('present, gift, card, cake, party, dinner, drinks');
 
 export const BIRTHDAY_CUES = definePhrases(`
   birthday, bday, b-day, b'day, bd, born, b., dob, date of birth, turns, turning

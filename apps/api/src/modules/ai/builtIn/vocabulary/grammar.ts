@@ -36,7 +36,7 @@ export const DISCOURSE_WORDS = definePhrases(`
 
 /** Filler phrases whose words would otherwise start a clause. */
 export const FILLER_PHRASES = definePhrases(`
-  you know, i think|guess|mean|believe, kind|sort of, by the way, at the moment, as well, right now, these days
+  you know, i think|guess|believe, kind|sort of, by the way, at the moment, as well, right now, these days
   glaub|glaube|denke ich, ich glaub|glaube`);
 
 export const OBJECT_PRONOUNS = definePhrases('him, her, them, ihn, ihm, ihr, ihnen, sie');

@@ -21,7 +21,9 @@ export const DEPARTMENT_LINKS = definePhrases('of, für');
 /** The subject after these is part of the role, whatever it is. */
 export const SPECIALITY_LINKS = definePhrases('head|professor of, für');
 
-export const RESIDENCE_LINKS = definePhrases('in, near, outside, outside|out|north|south of, bei, nahe, nähe von');
+export const RESIDENCE_LINKS = definePhrases(
+  'in, near, around, im raum, outside, outside|out|north|south of, bei, nahe, nähe von',
+);
 export const DESTINATION_LINKS = definePhrases('to, nach');
 export const ORIGIN_LINKS = definePhrases('from, comes from, aus, kommt|kommen aus');
 export const LOCATION_LINKS = definePhrases('in, near, over|back|up|down in, from, comes from, aus, kommt|kommen aus');
@@ -34,3 +36,6 @@ export const LIST_SEPARATORS = definePhrases('+, plus, sowie, and also, und auch
 
 /** Between "remind me" and the task itself. */
 export const COMMITMENT_LINKS = definePhrases('to, that, daran, dran, dass, :');
+
+/** After "call" or "phone", these report a meeting or a number instead of giving an instruction. */
+export const MEETING_NOUN_LINKS = definePhrases('with, w/, mit, from, call, number, address');

@@ -36,13 +36,9 @@ export const CUES_AFTER_NAME = new PhraseTable({
     `,
 });
 
-/** After "Dave's", these are someone or something other than Dave. */
-export const POSSESSED_NOUNS = definePhrases(`
-  friend, colleague, boss, cousin, neighbour, neighbor, brother-in-law, sister-in-law, ex, old, former, new, place, office`);
-
 /** Words that open a note before its content. */
 export const NOTE_OPENERS = definePhrases(`
-  note to self, quick one|note, note, new contact, and, today, yesterday, :
+  note to self, voice note, let 's see, er, quick one|note, note, new contact, and, today, yesterday, :
   kurze notiz, notiert, notiz, notiz an mich, neuer kontakt, heute, gestern, und`);
 
 /** An unknown word with one of these endings is a verb or a common noun, not a given name. */

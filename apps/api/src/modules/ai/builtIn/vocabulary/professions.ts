@@ -11,8 +11,8 @@ export const ROLE_NOUNS = new PhraseTable({
     chairman, chairwoman, executive, principal, associate, assistant, intern, student, candidate, professor, lecturer
     dean, board member, entrepreneur, supervisor, coordinator, administrator, rep, representative, buyer, mayor
     secretary, treasurer, postdoc, trainee, apprentice, headteacher, councillor, freelancer, judge, diplomat
-    clerk, landlord, landlady, trustee, librarian, politician, priest, pastor, veteran, co-ceo, rektor, dekan, abgeordnete, pfarrer
-    gf, inh., ltr., mgr, dir, general counsel
+    clerk, chaplain, landlord, landlady, trustee, librarian, politician, priest, pastor, veteran, co-ceo, rektor, dekan, abgeordnete, pfarrer
+    gf, gfin, inh., ltr., mgr, dir, general counsel
     chief executive|operating|financial|revenue|medical|commercial|scientific|information officer
     geschäftsführer, gründer, inhaber, leiter, leitung, vorstand, vorsitzende, vorsitzender, direktor, chefin, richter
     prokurist, gesellschafter, referent, assistent, doktorand, praktikant, unternehmer, bürgermeister, einkäufer
@@ -32,6 +32,8 @@ export const ROLE_NOUNS = new PhraseTable({
     plasterer, plumber, podcaster, potter, practitioner, producer, programmer, proofreader, publisher, realtor, recruiter
     reporter, researcher, restorer, roaster, roofer, sculptor, seamstress, singer, solicitor, sommelier, surgeon
     supplier, surveyor, tailor, teacher, tester, tiler, trainer, translator, tutor, underwriter, upholsterer, vc, vet
+    sound|lighting|lab|it tech, fachwirt, betriebswirt, kaufmann, kauffrau, förster, fachkraft
+    caretaker, conservator, ranger, herbalist, hypnotist, lobbyist, cellist, novelist
     machinist, arborist, coder, seller, breeder
     public|professional speaker, arbitrator, glazier, mason, stonemason, carver, weaver, cobbler, chauffeur, courier
     videographer, walker, welder, wholesaler, winemaker, worker, writer, scrum master, art|creative|film director

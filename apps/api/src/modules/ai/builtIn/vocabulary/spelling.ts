@@ -1,6 +1,6 @@
 /** Words whose period does not end a sentence. */
 export const ABBREVIATIONS = `
-  dr prof mr mrs ms mx fr hr jr sr st dipl ing med mag su geb fam tel bzw ca ggf evtl inkl wg bzgl approx vs inh ltr mgr co wo
+  dr prof mr mrs ms mx fr hr jr sr st dipl ing med mag su geb fam tel bzw ca ggf evtl inkl wg bzgl approx vs inh wvl ltr mgr co wo
   jan feb apr jun jul aug sep sept oct okt nov dec dez`
   .trim()
   .split(/\s+/);

@@ -4,22 +4,22 @@ import { definePhrases, PhraseTable } from '../text/PhraseTable';
 export const TASK_PHRASES = new PhraseTable({
   followUp: `
     follow up, follow-up, followup, f/u, f/up, fup, check in with|on, check back, touch base, circle back, try again, reach out
-    get back to, get in touch, drop him|her|them a line|note|message, wv, wiedervorlage`,
+    get back to, get in touch, drop him|her|them a line|note|message, wv, wvl., wiedervorlage`,
   call: `
-    give him|her|them a call|ring|buzz|bell, call|ring|phone back, callback, schedule|book|arrange a call, set up a call
+    give him|her|them a call|ring|buzz|bell, call|ring|phone back, callback, cb, schedule|book|arrange a call, set up a call
     rückruf`,
 });
 
 /** Verbs that state a task only as an instruction: "book a table", but not "a book about tables". */
 export const TASK_VERBS = new PhraseTable({
   followUp:
-    'ping, chase, nudge, contact, text, message, reconnect, check in, catch up, write to, chase up, revisit, melde, meld, reply, respond, fu',
+    'ping, chase, nudge, contact, text, message, reconnect, check in, catch up, write to, chase up, revisit, remind, melde, meld, reply, respond, fu',
   call: 'call, ring, phone, ruf, rufe',
-  send: 'send, email, e-mail, mail, forward, share, post, ship, dm, schick, schicke, sende',
+  send: 'send, email, e-mail, mail, forward, pass on|along, share, resend, post, ship, dm, schick, schicke, sende',
   other: `
     book, reserve, buy, get, order, invite, introduce, intro, connect, schedule, arrange, set up, prepare, bring, return
     ask, thank, congratulate, review, read, write, draft, check, look up|into, pick up, find, meet, visit, pay, sign, add
-    organise, organize, remind, wish, give, lend, recommend, confirm, pick|drop|look|set it|them|him|her, talk|speak to, nominate, cancel, renew, submit, finish
+    organise, organize, owe, wish, give, lend, recommend, confirm, pick|drop|look|set it|them|him|her, talk|speak to, nominate, cancel, renew, submit, finish
     update, collect, plan, register, sign up, mention, show, offer to, let him|her|them know, sort out, research, try, make, put, take, tell, grab, drop, drop off, shoot, print`,
 });
 
@@ -48,9 +48,11 @@ export const CLAUSE_FINAL_TASK_VERBS = new PhraseTable({
   call: 'anrufen, anzurufen, zurückrufen, zurückzurufen, telefonieren, durchklingeln, anklingeln',
   send: `
     schicken, zuschicken, zuzuschicken, senden, zusenden, zuzusenden, mailen, weiterleiten, weiterzuleiten, rüberschicken
+    nachreichen, rausschicken, zumailen, übermitteln, weitergeben, durchgeben, nachsenden, zurückschicken, rübermailen
     verschicken, zukommen lassen, mail schreiben, e-mail schreiben`,
   other: `
-    reservieren, buchen, einladen, einzuladen, besorgen, bestellen, vorbereiten, vorzubereiten, mitbringen, mitzubringen
+    reservieren, buchen, absagen, zusagen, bestätigen, anmelden, danken, empfehlen, klären, bezahlen, besuchen
+    einladen, einzuladen, besorgen, bestellen, vorbereiten, vorzubereiten, mitbringen, mitzubringen
     zurückgeben, gratulieren, vereinbaren, ausmachen, vorstellen, vorzustellen, raussuchen, abholen, bedanken, vernetzen
     kaufen, organisieren, unterschreiben, überweisen, prüfen, lesen, fragen, zurückbringen, eintragen, machen, schreiben`,
 });
@@ -59,7 +61,8 @@ export const CLAUSE_FINAL_TASK_VERBS = new PhraseTable({
 export const COMMITMENTS = definePhrases(`
   remind me, reminder, todo, to-do, task, next step, action item, dont forget to, remember to, make sure to, note to self to
   i should|must|will|'ll|owe|gotta, i need|have|promised|want|ought|agreed|plan to, i 've got to, i promised, promised to
-  i said i 'd|would|'ll|will, told him|her|them i 'd|would|'ll|will, i 'm going to, owe him|her|them
+  i said i 'd|would|'ll|will, told him|her|them i 'd|would|'ll|will, i 'm|am going|supposed|meant|due to
+  i 'm gonna, i 'd better, i 'd like to, i 'll have|need to, make a note to, set a reminder, said i 'd|would, owe him|her|them
   asked|wants|expects me to, would|'d like me to, bat mich, i need to remember to, i offered to
   erinnere|erinner mich, erinnerung, aufgabe, nicht vergessen, ich soll|muss|sollte|werde|wollte|will
   soll|muss|sollte|werde ich, ich habe|hab versprochen, habe|hab ihm|ihr versprochen`);
