@@ -50,6 +50,7 @@ test('detail', async ({ app, page, translate, saveScreenshot }) => {
   await clickButton(page, translate('contacts:cardImage.open'));
   await saveScreenshot('contact-card-image');
   await clickButton(page, translate('common:close'));
+  await expect(page.getByRole('button', { name: translate('contacts:cardImage.remove') })).toBeHidden();
 
   await clickButton(page, translate('contacts:need.add'));
   await saveScreenshot('contact-need-sheet');

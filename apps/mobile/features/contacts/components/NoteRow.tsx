@@ -51,31 +51,37 @@ export const NoteRow = memo(function NoteRow({ note, now, isFirst, isLast, onEdi
 
   return (
     <GroupCell isFirst={isFirst} isLast={isLast}>
-      <View style={styles.row}>
-        <View style={[styles.content, preview === null && styles.bottomInset]}>
-          <AppText variant="caption" tone="mutedForeground">
-            {date}
-          </AppText>
-          <AppText selectable>{isExpanded ? note.text : (preview ?? note.text)}</AppText>
-          {preview !== null && (
-            <PressTarget aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-              <AppText variant="secondaryStrong" tone="brand">
-                {t(isExpanded ? 'note.showLess' : 'note.showMore')}
-              </AppText>
-            </PressTarget>
-          )}
-        </View>
-        <View style={styles.control}>
-          <RoundButton variant="plain" icon={Ellipsis} label={t('note.actions', { date })} onPress={showNoteMenu} />
-        </View>
+      <View style={styles.heading}>
+        <AppText variant="caption" tone="mutedForeground" style={styles.date}>
+          {date}
+        </AppText>
+        <RoundButton variant="plain" icon={Ellipsis} label={t('note.actions', { date })} onPress={showNoteMenu} />
+      </View>
+      <View style={[styles.body, preview === null && styles.bottomInset]}>
+        <AppText selectable>{isExpanded ? note.text : (preview ?? note.text)}</AppText>
+        {preview !== null && (
+          <PressTarget aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            <AppText variant="secondaryStrong" tone="brand">
+              {t(isExpanded ? 'note.showLess' : 'note.showMore')}
+            </AppText>
+          </PressTarget>
+        )}
       </View>
     </GroupCell>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  content: { flex: 1, gap: spacing.xxs, paddingTop: spacing.md, paddingLeft: spacing.lg },
+  // The heading is as tall as its button, whose touch area lies over the text's first line.
+  heading: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  date: { flex: 1 },
+  body: { paddingHorizontal: spacing.lg },
   bottomInset: { paddingBottom: spacing.md },
-  control: { padding: spacing.xs },
 });
