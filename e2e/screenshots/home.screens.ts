@@ -51,7 +51,7 @@ test('first capture', async ({ app, page, translate, saveScreenshot }) => {
   await saveScreenshot('home-saved');
 
   await submitSentence(page, translate, LONG_SENTENCE);
-  await waitForFields(page, translate);
+  await page.getByRole('textbox', { name: translate('capture:field.name'), exact: true }).fill(LONG_NAME);
   await saveScreenshot('confirm-long');
   await getButton(page, translate('common:save')).click();
   await expect(page.getByText(translate('capture:title'))).toBeHidden();
@@ -109,9 +109,9 @@ test('full account, drafts and dictation', async ({ app, page, translate, saveSc
   await getButton(page, translate('capture:drafts.actions')).click();
   await saveScreenshot('home-draft-menu');
   await getButton(page, translate('capture:drafts.edit')).click();
-  await expect(getButton(page, translate('common:done'))).toBeVisible();
+  await expect(getButton(page, translate('common:save'))).toBeVisible();
   await saveScreenshot('home-draft-edit');
-  await getButton(page, translate('common:done')).click();
+  await getButton(page, translate('common:cancel')).click();
 
   await app.changeFakeSettings({ dictationFailure: null });
   await getButton(page, translate('dictation:start')).click();

@@ -200,7 +200,7 @@ describe('while offline', () => {
     await app.pressButton('Draft actions');
     await app.pressButton('Edit the sentence');
     await app.enterText('Your sentence', 'Met Ben Sato');
-    await app.pressButton('Done');
+    await app.pressButton('Save');
     await advanceTime();
 
     expect(screen.getByRole('button', { name: /Met Ben Sato/ })).toBeOnTheScreen();
