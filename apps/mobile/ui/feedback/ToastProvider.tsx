@@ -17,6 +17,8 @@ interface Toast {
   message: string;
   variant?: 'success' | 'error' | 'info';
   action?: { label: string; onPress(): void };
+  /** Hides the toast while a sheet is open. */
+  isScreenOnly?: boolean;
   /** Called once unless `action` is pressed: on timeout, on replacement, or when the app goes to the background. */
   onExpire?(): void;
 }

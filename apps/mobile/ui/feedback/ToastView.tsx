@@ -24,7 +24,7 @@ export function ToastView({ edge }: { edge: 'top' | 'bottom' }): ReactElement | 
   const insets = useSafeAreaInsets();
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
   const visibleToast = useContext(VisibleToastContext);
-  if (!visibleToast) return null;
+  if (!visibleToast || (edge === 'top' && visibleToast.toast.isScreenOnly)) return null;
 
   const { message, variant = 'success', action } = visibleToast.toast;
   const position =

@@ -61,6 +61,16 @@ describe('saving', () => {
     expect(screen).toHavePathname(`/contact/${app.listServerRecords('contact')[0].id}`);
   });
 
+  it('hides the toast’s link while the next sheet is open', async () => {
+    const app = await openSheet();
+    await app.closeSheet('Save');
+
+    await app.submitSentence();
+    await findField('Name');
+
+    expect(screen.queryByText('View', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('keeps the edits when the write fails', async () => {
     const app = await openSheet();
     await app.enterText('Company', 'Kraus & Partner');

@@ -116,3 +116,10 @@ it('prefers the known contact to an extracted name', () => {
 
   expect(values).toMatchObject({ name: 'Lena Kraus', contactChoice: LENA.id });
 });
+
+it.each([
+  ['tax advisor', 'Tax advisor'],
+  ['iOS developer', 'iOS developer'],
+])('shows the role %s as %s', (role, expected) => {
+  expect(buildCaptureValues({ ...EMPTY_EXTRACTION, person: { name: null, role } }).role).toBe(expected);
+});

@@ -183,6 +183,16 @@ describe('automatic opening', () => {
 });
 
 describe('while offline', () => {
+  it('stops dictating when a draft opens above the stop button', async () => {
+    const app = await renderWithDrafts([STORED_DRAFT], OFFLINE);
+    await app.pressButton('Dictate');
+
+    await app.pressButton(/Met Lena Kraus/);
+    await app.closeSheet('Close');
+
+    expect(screen.getByRole('button', { name: 'Dictate' })).toBeOnTheScreen();
+  });
+
   it('saves a draft that is filled in manually', async () => {
     const app = await renderWithDrafts([STORED_DRAFT], OFFLINE);
 

@@ -14,7 +14,7 @@ import { formatDay, formatTime } from '@/lib/i18n/dates';
 import { useLocale } from '@/lib/i18n/locale';
 import { removeDraft } from '@/lib/store/drafts';
 import { useAppSelector } from '@/lib/store/hooks';
-import { selectIsOnline } from '@/lib/store/selectors';
+import { selectContact, selectIsOnline } from '@/lib/store/selectors';
 import type { Draft } from '@/lib/store/slices/outbox';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { RoundButton } from '@/ui/controls/RoundButton';
@@ -31,6 +31,7 @@ export function DraftRow({ draft, onEdit }: { draft: Draft; onEdit(): void }): R
   const locale = useLocale();
   const now = useCurrentTime();
   const isOnline = useAppSelector(selectIsOnline);
+  const contact = useAppSelector((state) => (draft.contactId ? selectContact(state, draft.contactId) : undefined));
   const save = useSave();
   const showMenu = useActionMenu();
   const { openDraft } = useConfirmSheet();
@@ -38,6 +39,7 @@ export function DraftRow({ draft, onEdit }: { draft: Draft; onEdit(): void }): R
   const isReturned = draft.origin === 'rejectedChange';
   const capturedAt = new Date(draft.capturedAt);
   const time = isSameDay(capturedAt, now) ? formatTime(capturedAt, locale) : formatDay(capturedAt, now, locale);
+  const caption = contact ? t('drafts.aboutContact', { name: contact.name, time }) : t('drafts.capturedAt', { time });
 
   async function showActions(): Promise<void> {
     const action = await showMenu({
@@ -61,7 +63,7 @@ export function DraftRow({ draft, onEdit }: { draft: Draft; onEdit(): void }): R
       numberOfLines={1}
       subtitle={
         <AppText variant="secondary" tone={isReturned ? 'seek' : 'mutedForeground'}>
-          {isReturned ? t('drafts.returned') : t('drafts.capturedAt', { time })}
+          {isReturned ? t('drafts.returned') : caption}
         </AppText>
       }
       onPress={() => void openDraft(draft)}

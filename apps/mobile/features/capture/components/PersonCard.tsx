@@ -1,16 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ContactPickerSheet } from '@/features/contacts/components/ContactPickerSheet';
 import { formatContactSubtitle } from '@/features/contacts/model/contactFields';
 import { selectContactCount } from '@/features/contacts/model/selectors';
 import type { Contact } from '@/lib/api/types';
 import { useAppSelector } from '@/lib/store/hooks';
+import { sizes } from '@/lib/theme/metrics';
 import { CheckCircle } from '@/ui/controls/CheckCircle';
 import { Avatar } from '@/ui/graphics/Avatar';
+import { LineIcon } from '@/ui/graphics/LineIcon';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
 
@@ -21,6 +25,15 @@ import { PositionFields } from './PositionFields';
 
 /** The contact picker reaches the other candidates. */
 const MAX_CHOICE_COUNT = 5;
+
+/** As wide as an avatar, so that all choices align. */
+function ChoiceIcon({ icon }: { icon: LucideIcon }): ReactElement {
+  return (
+    <View style={styles.choiceIcon}>
+      <LineIcon icon={icon} />
+    </View>
+  );
+}
 
 export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
   const { t } = useTranslation('capture');
@@ -56,7 +69,7 @@ export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
                 key={choice.id}
                 role="radio"
                 isChecked={choice === contact}
-                leading={<Avatar id={choice.id} name={choice.name} size="small" />}
+                leading={<Avatar id={choice.id} name={choice.name} />}
                 title={choice.name}
                 subtitle={formatContactSubtitle(choice)}
                 trailing={<CheckCircle isChecked={choice === contact} />}
@@ -67,13 +80,20 @@ export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
           <Row
             role="radio"
             isChecked={!contact && !isAmbiguous}
-            icon={UserPlus}
+            leading={<ChoiceIcon icon={UserPlus} />}
             title={t('person.new')}
             trailing={<CheckCircle isChecked={!contact && !isAmbiguous} />}
             onPress={() => chooseContact()}
           />
         )}
-        {hasChoices && <Row hasChevron icon={Search} title={t('person.other')} onPress={() => setIsPickerOpen(true)} />}
+        {hasChoices && (
+          <Row
+            hasChevron
+            leading={<ChoiceIcon icon={Search} />}
+            title={t('person.other')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
         <PositionFields contact={contact} />
       </RowGroup>
       <ContactPickerSheet
@@ -85,3 +105,5 @@ export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ choiceIcon: { width: sizes.avatar.medium, alignItems: 'center' } });

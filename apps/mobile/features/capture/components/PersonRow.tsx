@@ -27,7 +27,7 @@ export function PersonRow({ match: { contact, candidates, isAmbiguous }, onChang
   const { field, fieldState } = useController<CaptureValues, 'name'>({ name: 'name' });
   const { ref, value, onBlur } = field;
   const name = value?.trim() ?? '';
-  const needsInput = isAmbiguous || (!contact && name === '');
+  const isNameMissing = !contact && name === '' && !fieldState.error;
 
   function changeName(text: string): void {
     setValue('contactChoice', null);
@@ -36,7 +36,7 @@ export function PersonRow({ match: { contact, candidates, isAmbiguous }, onChang
 
   function describeMatch(): string {
     if (isAmbiguous) return t('person.ambiguous', { count: candidates.length });
-    if (!contact) return name ? t('person.new') : t('person.missing');
+    if (!contact) return isNameMissing ? t('person.missing') : t('person.new');
     if (isFullerName(contact, name)) return t('valueChange', { oldValue: contact.name, newValue: name });
     return contact.name === name ? t('person.existing') : t('person.addsTo', { name: contact.name });
   }
@@ -59,7 +59,11 @@ export function PersonRow({ match: { contact, candidates, isAmbiguous }, onChang
             onBlur={onBlur}
             style={styles.input}
           />
-          <AppText variant="secondary" tone={needsInput ? 'seek' : 'mutedForeground'} style={styles.status}>
+          <AppText
+            variant="secondary"
+            tone={isAmbiguous || isNameMissing ? 'seek' : 'mutedForeground'}
+            style={styles.status}
+          >
             {describeMatch()}
           </AppText>
         </View>

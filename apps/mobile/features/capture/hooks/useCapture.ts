@@ -57,7 +57,7 @@ export function useCapture(): Capture {
 
       // A note on a known contact needs no extraction to be saved, so it does not wait for a connection.
       if (contactId || selectIsOnline(store.getState())) return openDraft(draft, { extraOperations });
-      showToast({ variant: 'info', message: t('queued') });
+      showToast({ variant: 'info', message: t('queued'), isScreenOnly: true });
       return 'postponed';
     },
   };

@@ -23,7 +23,11 @@ export function useOutcomeToasts(): OutcomeToasts {
     showSavedToast(contactId, name) {
       const contactPath = `/contact/${contactId}` as const;
       const action = { label: t('viewContact'), onPress: () => router.push(contactPath) };
-      showToast({ message: t('saved', { name }), action: pathname === contactPath ? undefined : action });
+      showToast({
+        message: t('saved', { name }),
+        action: pathname === contactPath ? undefined : action,
+        isScreenOnly: true,
+      });
     },
     showDiscardedToast(draft) {
       const action = { label: t('common:undo'), onPress: () => void save(saveDraft({ ...draft, isPostponed: true })) };

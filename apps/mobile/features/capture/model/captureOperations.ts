@@ -1,8 +1,8 @@
 import { buildEmptyContactFields } from '@/features/contacts/model/contactFields';
+import { getNeedKey } from '@/features/contacts/model/needs';
 import type { ExtractCaptureOutput } from '@/lib/ai/types';
-import type { Contact, Need, Operation } from '@/lib/api/types';
+import type { Contact, Operation } from '@/lib/api/types';
 import type { RecordSet } from '@/lib/records/recordSet';
-import { foldText } from '@/lib/search/folding';
 import { deriveTopic } from '@/lib/search/topics';
 import type { Draft } from '@/lib/store/slices/outbox';
 
@@ -25,12 +25,6 @@ interface CaptureChange {
   contactId: string;
   name: string;
   operations: Operation[];
-}
-
-/** Ignores case, accents, spacing and closing punctuation. */
-function getNeedKey({ kind, sentence }: Pick<Need, 'kind' | 'sentence'>): string {
-  const words = foldText(sentence).match(/[^\s.,;!?]+/g) ?? [];
-  return `${kind} ${words.join(' ')}`;
 }
 
 function buildContactChange({ draft, values, contact, regionCode, generateId }: ConfirmedCapture): CaptureChange {

@@ -1,9 +1,5 @@
-import {
-  createDuplicateIndex,
-  type DuplicateIndex,
-  findDuplicates,
-  findNameMatches,
-} from '@/features/contacts/model/duplicates';
+import { findNameMatches } from '@/features/contacts/model/duplicates';
+import { isSamePhone } from '@/features/contacts/model/phoneNumbers';
 import type { Contact } from '@/lib/api/types';
 import type { ShardedMap } from '@/lib/records/ShardedMap';
 
@@ -19,27 +15,27 @@ export interface PersonMatch {
   isAmbiguous: boolean;
 }
 
-const duplicateIndexByTable = new WeakMap<ShardedMap<Contact>, DuplicateIndex>();
-
-function findAddressMatches(contacts: ShardedMap<Contact>, identity: Identity, regionCode: string | null): Contact[] {
-  const { phone, email } = identity;
+/** One pass costs far less than a `DuplicateIndex`, which each saved contact would invalidate. */
+function findAddressMatches(contacts: Contact[], { phone, email }: Identity, regionCode: string | null): Contact[] {
   if (!phone && !email) return [];
-  const index = duplicateIndexByTable.get(contacts) ?? createDuplicateIndex(contacts.listValues(), regionCode);
-  duplicateIndexByTable.set(contacts, index);
-  const duplicates = findDuplicates(index, { name: '', phones: phone ? [phone] : [], emails: email ? [email] : [] });
-  return duplicates.map(({ contact }) => contact);
+  const emailKey = email?.trim().toLowerCase();
+  return contacts.filter(
+    ({ phones, emails }) =>
+      (emailKey && emails.some((stored) => stored.toLowerCase() === emailKey)) ||
+      (phone && phones.some((stored) => isSamePhone(stored, phone, regionCode))),
+  );
 }
 
 /** A contact that matches by name and also by phone or email rules out those that match only one way. */
-function findCandidates(contacts: ShardedMap<Contact>, identity: Identity, regionCode: string | null): Contact[] {
+function findCandidates(contacts: Contact[], identity: Identity, regionCode: string | null): Contact[] {
   const addressMatches = findAddressMatches(contacts, identity, regionCode);
-  const nameMatches = findNameMatches(contacts.listValues(), identity.name ?? '');
+  const nameMatches = findNameMatches(contacts, identity.name ?? '');
   const doubleMatches = addressMatches.filter((contact) => nameMatches.includes(contact));
   return doubleMatches.length > 0 ? doubleMatches : [...addressMatches, ...nameMatches];
 }
 
 export function matchPerson(contacts: ShardedMap<Contact>, identity: Identity, regionCode: string | null): PersonMatch {
-  const candidates = findCandidates(contacts, identity, regionCode);
+  const candidates = findCandidates(contacts.listValues(), identity, regionCode);
   const { contactChoice } = identity;
   if (contactChoice !== null) {
     const contact = contactChoice === NEW_CONTACT ? undefined : contacts.get(contactChoice);

@@ -109,7 +109,7 @@ export function SentenceInput({
 }
 
 const styles = StyleSheet.create({
-  stackedContainer: { gap: spacing.xs, padding: spacing.md },
+  stackedContainer: { gap: spacing.sm, padding: spacing.md },
   inlineContainer: { gap: spacing.xs, padding: spacing.xs + spacing.xxs },
   stackedBody: { gap: spacing.sm },
   inlineBody: { flexDirection: 'row', alignItems: 'flex-end' },

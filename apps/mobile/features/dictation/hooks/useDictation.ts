@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useDevice } from '@/lib/device/DeviceContext';
 import type { DictationEndReason, DictationSession } from '@/lib/device/speechRecognizer';
+import { useIsOverlayOpen } from '@/ui/overlays/OverlayLayers';
 
 import { appendTranscript } from '../model/transcript';
 
@@ -28,6 +29,7 @@ interface Dictation {
 export function useDictation(languageTag: string, onChangeText: (text: string) => void): Dictation {
   const { speechRecognizer } = useDevice();
   const pathname = usePathname();
+  const isOverlayOpen = useIsOverlayOpen();
   const sessionRef = useRef<DictationSession | null>(null);
   const onChangeTextRef = useRef(onChangeText);
   const [recording, setRecording] = useState<Recording | null>(null);
@@ -36,10 +38,11 @@ export function useDictation(languageTag: string, onChangeText: (text: string) =
   useEffect(() => {
     onChangeTextRef.current = onChangeText;
   });
-  // Screens stay mounted behind others, where the stop button is out of reach.
-  useEffect(() => () => sessionRef.current?.stop(), [pathname]);
+  // Screens stay mounted behind other screens and sheets, where the stop button is out of reach.
+  useEffect(() => () => sessionRef.current?.stop(), [pathname, isOverlayOpen]);
 
   function startRecording(initialText: string, onEnd?: () => void): void {
+    if (sessionRef.current) return;
     let finalText = initialText;
     Keyboard.dismiss();
     setProblem(null);

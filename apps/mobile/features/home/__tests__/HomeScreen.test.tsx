@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { clearLocalData, startSession } from '@/lib/store/session';
 import { openStore } from '@/lib/store/openStore';
+import { clearLocalData, startSession } from '@/lib/store/session';
 import { buildContact, buildCreateOperation, buildNote } from '@/test/builders';
 import { createServer, OWNER_EMAIL } from '@/test/phone';
 import { renderApp } from '@/test/renderApp';

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Contact, Note } from '@/lib/api/types';
-import type { ShardedMap } from '@/lib/records/ShardedMap';
+import { EMPTY_RECORD_SET } from '@/lib/records/recordSet';
 import { selectRecords } from '@/lib/store/selectors';
 import type { RootState } from '@/lib/store/types';
 
@@ -12,23 +12,40 @@ interface RecentNote {
   contact: Contact;
 }
 
-/** The newest notes whose contact has arrived, newest first, in one pass over the table. */
-export function listRecentNotes(notes: ShardedMap<Note>, contacts: ShardedMap<Contact>): RecentNote[] {
-  const recentNotes: RecentNote[] = [];
-  let threshold = '';
-  for (const note of notes.listValues()) {
-    const contact = note.createdAt > threshold && contacts.get(note.contactId);
-    if (!contact) continue;
-    const index = recentNotes.findIndex((entry) => entry.note.createdAt < note.createdAt);
-    recentNotes.splice(index === -1 ? recentNotes.length : index, 0, { note, contact });
-    recentNotes.splice(RECENT_NOTE_COUNT);
-    threshold = recentNotes[RECENT_NOTE_COUNT - 1]?.note.createdAt ?? '';
+/** Newest first, in one pass. */
+function pickNewestNotes(notes: Note[]): Note[] {
+  const newestNotes: Note[] = [];
+  for (const note of notes) {
+    if (note.createdAt <= (newestNotes[RECENT_NOTE_COUNT - 1]?.createdAt ?? '')) continue;
+    const index = newestNotes.findIndex(({ createdAt }) => createdAt < note.createdAt);
+    newestNotes.splice(index === -1 ? newestNotes.length : index, 0, note);
+    newestNotes.splice(RECENT_NOTE_COUNT);
   }
-  return recentNotes;
+  return newestNotes;
 }
 
+let lastResult = { table: EMPTY_RECORD_SET.note, notes: [] as Note[] };
+
+/** Reads only the notes that changed since the last call, unless one of the last result was deleted. */
+function selectNewestNotes(state: RootState): Note[] {
+  const table = selectRecords(state).note;
+  if (table !== lastResult.table) {
+    const lastIds = lastResult.notes.map(({ id }) => id);
+    const candidates = lastIds.every((id) => table.get(id))
+      ? [...new Set([...lastIds, ...table.listChangedKeys(lastResult.table)])].flatMap((id) => table.get(id) ?? [])
+      : table.listValues();
+    lastResult = { table, notes: pickNewestNotes(candidates) };
+  }
+  return lastResult.notes;
+}
+
+/** Omits a note until its contact has arrived. */
 export const selectRecentNotes = createSelector(
-  [(state: RootState) => selectRecords(state).note, (state: RootState) => selectRecords(state).contact],
-  listRecentNotes,
+  [selectNewestNotes, (state: RootState) => selectRecords(state).contact],
+  (notes, contacts) =>
+    notes.flatMap((note): RecentNote[] => {
+      const contact = contacts.get(note.contactId);
+      return contact ? [{ note, contact }] : [];
+    }),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

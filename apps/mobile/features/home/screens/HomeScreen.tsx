@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CaptureBox } from '@/features/capture/components/CaptureBox';
 import { DraftList } from '@/features/capture/components/DraftList';
@@ -28,7 +29,11 @@ export function HomeScreen(): ReactElement {
       <DraftList />
       <HomeIntros />
       <RecentNotes />
-      <FeedbackInvitation />
+      <View style={styles.invitation}>
+        <FeedbackInvitation />
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ invitation: { marginTop: 'auto' } });

@@ -62,6 +62,7 @@ export default {
     title: 'Entwürfe',
     offlineTitle: 'Wartet auf Verbindung',
     capturedAt: 'Entwurf · {{time}}',
+    aboutContact: 'Entwurf zu {{name}} · {{time}}',
     returned: 'Das ließ sich nicht speichern. Vielleicht wurde die Person auf einem anderen Handy gelöscht.',
     actions: 'Aktionen für den Entwurf',
     menuTitle: 'Entwurf',

@@ -59,6 +59,7 @@ export default {
     title: 'Drafts',
     offlineTitle: 'Waiting for a connection',
     capturedAt: 'Draft · {{time}}',
+    aboutContact: 'Draft about {{name}} · {{time}}',
     returned: 'This couldn’t be saved. The person may have been deleted on another phone.',
     actions: 'Draft actions',
     menuTitle: 'Draft',
