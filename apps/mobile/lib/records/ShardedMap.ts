@@ -35,9 +35,13 @@ export class ShardedMap<Value> {
     this.shards.forEach((shard, index) => {
       const previousShard = previous.shards[index];
       if (!previousShard || shard === previousShard) return;
+      let keptCount = 0;
       shard.forEach((value, key) => {
-        if (previousShard.get(key) !== value) changedKeys.push(key);
+        const previousValue = previousShard.get(key);
+        if (previousValue !== undefined) keptCount += 1;
+        if (previousValue !== value) changedKeys.push(key);
       });
+      if (keptCount === previousShard.size) return;
       previousShard.forEach((_value, key) => {
         if (!shard.has(key)) changedKeys.push(key);
       });
@@ -52,7 +56,8 @@ export class ShardedMap<Value> {
 
 /** Collects edits to a `ShardedMap`. It must not be used after `build`. */
 export class ShardedMapEditor<Value> {
-  private readonly editedShards = new Map<number, Map<string, Value>>();
+  /** Sparse: a shard is copied on its first edit. */
+  private readonly editedShards: (Map<string, Value> | undefined)[] = [];
 
   constructor(
     private readonly base: ShardedMap<Value>,
@@ -61,11 +66,15 @@ export class ShardedMapEditor<Value> {
 
   get(key: string): Value | undefined {
     const index = getShardIndex(key);
-    return (this.editedShards.get(index) ?? this.baseShards[index])?.get(key);
+    return (this.editedShards[index] ?? this.baseShards[index])?.get(key);
   }
 
-  set(key: string, value: Value): void {
-    this.getEditableShard(key).set(key, value);
+  /** Returns the value that it replaced. */
+  set(key: string, value: Value): Value | undefined {
+    const shard = this.getEditableShard(key);
+    const previousValue = shard.get(key);
+    shard.set(key, value);
+    return previousValue;
   }
 
   delete(key: string): void {
@@ -74,19 +83,12 @@ export class ShardedMapEditor<Value> {
 
   /** Returns the base map itself when nothing was edited, which keeps selectors stable. */
   build(): ShardedMap<Value> {
-    if (this.editedShards.size === 0) return this.base;
-    const shards = [...this.baseShards];
-    this.editedShards.forEach((shard, index) => (shards[index] = shard));
-    return new ShardedMap(shards);
+    if (this.editedShards.length === 0) return this.base;
+    return new ShardedMap(this.baseShards.map((shard, index) => this.editedShards[index] ?? shard));
   }
 
   private getEditableShard(key: string): Map<string, Value> {
     const index = getShardIndex(key);
-    let shard = this.editedShards.get(index);
-    if (!shard) {
-      shard = new Map(this.baseShards[index]);
-      this.editedShards.set(index, shard);
-    }
-    return shard;
+    return (this.editedShards[index] ??= new Map(this.baseShards[index]));
   }
 }

@@ -1,6 +1,7 @@
 import type { Change, Operation, RecordOf, RecordType, SyncPage } from '@/lib/api/types';
 
-import { RECORD_TYPES, type RecordSet, RecordSetEditor } from './recordSet';
+import { RECORD_TYPES, type RecordSet } from './recordSet';
+import { RecordSetEditor } from './RecordSetEditor';
 
 function applyOperation(editor: RecordSetEditor, operation: Operation, updatedAt: string): void {
   const { type, id } = operation;

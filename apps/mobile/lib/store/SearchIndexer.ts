@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { EMPTY_RECORD_SET, NO_CHILDREN, type RecordSet } from '@/lib/records/recordSet';
+import { EMPTY_RECORD_SET, listChangedContactIds, NO_CHILDREN, type RecordSet } from '@/lib/records/recordSet';
 import { createSearchIndex } from '@/lib/search/searchIndex';
 import { prepareTaxonomy } from '@/lib/search/taxonomy/lexicon';
 import { processInSlices } from '@/lib/timeSlicing';
@@ -18,10 +18,7 @@ export class SearchIndexer {
       await processInSlices(prepareTaxonomy(), () => {});
 
       const records = getRecords();
-      const changedContactIds = new Set([
-        ...records.contact.listChangedKeys(this.indexedRecords.contact),
-        ...records.childrenByContactId.listChangedKeys(this.indexedRecords.childrenByContactId),
-      ]);
+      const changedContactIds = listChangedContactIds(records, this.indexedRecords);
       await processInSlices(changedContactIds, (contactId) => this.indexContact(records, contactId));
       this.indexedRecords = records;
       return changedContactIds.size > 0;

@@ -1,8 +1,9 @@
 import type { SearchIndex } from '@/lib/search/searchIndex';
 
-import { selectRecords } from './selectors';
+import { selectIsFirstSyncComplete, selectRecords } from './selectors';
 import { searchIndexUpdated } from './slices/searchStatus';
-import type { AppThunk } from './types';
+import type { AppStore, AppThunk } from './types';
+import { watchState } from './watchState';
 
 /** Resolves to the search index once it reflects the visible records. */
 export function updateSearchIndex(): AppThunk<Promise<SearchIndex>> {
@@ -11,4 +12,16 @@ export function updateSearchIndex(): AppThunk<Promise<SearchIndex>> {
     if (hasChanged) dispatch(searchIndexUpdated());
     return searchIndexer.index;
   };
+}
+
+/**
+ * Keeps the search index current. It waits for the first sync, whose pages would each index many contacts again.
+ * Returns the function that stops it.
+ */
+export function startIndexing(store: AppStore): () => void {
+  return watchState(
+    store,
+    (state) => selectIsFirstSyncComplete(state) && selectRecords(state),
+    (records) => records && void store.dispatch(updateSearchIndex()),
+  );
 }

@@ -1,7 +1,8 @@
 import type { RecordOf, RecordType, SyncPage } from '@/lib/api/types';
 import type { RecordRow } from '@/lib/device/recordStore';
 import { applyPage } from '@/lib/records/applyChanges';
-import { EMPTY_RECORD_SET, RECORD_TYPES, RecordSetEditor } from '@/lib/records/recordSet';
+import { EMPTY_RECORD_SET, RECORD_TYPES } from '@/lib/records/recordSet';
+import { RecordSetEditor } from '@/lib/records/RecordSetEditor';
 import { type Checkpoint, offlineCopyReplaced } from '@/lib/store/slices/offlineCopy';
 import type { AppThunk } from '@/lib/store/types';
 import { yieldToEventLoop } from '@/lib/timeSlicing';

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Contact, Note } from '@/lib/api/types';
-import { EMPTY_RECORD_SET } from '@/lib/records/recordSet';
+import { createIncrementalSelector } from '@/lib/store/createIncrementalSelector';
 import { selectRecords } from '@/lib/store/selectors';
 import type { RootState } from '@/lib/store/types';
 
@@ -24,20 +24,16 @@ function pickNewestNotes(notes: Note[]): Note[] {
   return newestNotes;
 }
 
-let lastResult = { table: EMPTY_RECORD_SET.note, notes: [] as Note[] };
+/** Reads only the notes that changed since the last call, unless the last list has a gap to fill. */
+const selectNewestNotes = createIncrementalSelector<Note>((lastNotes, { note: table }, { note: lastTable }) => {
+  if (table === lastTable) return lastNotes;
 
-/** Reads only the notes that changed since the last call, unless one of the last result was deleted. */
-function selectNewestNotes(state: RootState): Note[] {
-  const table = selectRecords(state).note;
-  if (table !== lastResult.table) {
-    const lastIds = lastResult.notes.map(({ id }) => id);
-    const candidates = lastIds.every((id) => table.get(id))
-      ? [...new Set([...lastIds, ...table.listChangedKeys(lastResult.table)])].flatMap((id) => table.get(id) ?? [])
-      : table.listValues();
-    lastResult = { table, notes: pickNewestNotes(candidates) };
-  }
-  return lastResult.notes;
-}
+  const remainingIds = lastNotes.map(({ id }) => id).filter((id) => table.get(id));
+  if (remainingIds.length < RECENT_NOTE_COUNT) return pickNewestNotes(table.listValues());
+
+  const candidateIds = new Set([...remainingIds, ...table.listChangedKeys(lastTable)]);
+  return pickNewestNotes([...candidateIds].flatMap((id) => table.get(id) ?? []));
+});
 
 /** Omits a note until its contact has arrived. */
 export const selectRecentNotes = createSelector(

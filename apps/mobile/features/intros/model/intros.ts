@@ -1,10 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-
 import type { Contact, IntroSuggestion, Need } from '@/lib/api/types';
-import type { RecordSet } from '@/lib/records/recordSet';
+import { listChangedContactIds, type RecordSet } from '@/lib/records/recordSet';
 import { getNameKey } from '@/lib/search/folding';
-import { selectRecords } from '@/lib/store/selectors';
-import type { RootState } from '@/lib/store/types';
+import { createIncrementalSelector } from '@/lib/store/createIncrementalSelector';
 
 import { getReturnDate, hasCurrentMatch, isOpenSuggestion } from './suggestions';
 
@@ -16,45 +13,45 @@ export interface Intro {
   seeker: Contact;
   offerer: Contact;
   areColleagues: boolean;
+  /** Orders by the newer need. It ends in the id, which keeps the order stable between renders and phones. */
+  recencyKey: string;
 }
 
-const companyKeyByContact = new WeakMap<Contact, string>();
+function resolveIntro(suggestion: IntroSuggestion | undefined, records: RecordSet): Intro[] {
+  if (!suggestion || !isOpenSuggestion(suggestion) || !hasCurrentMatch(suggestion, records.need)) return [];
+  const seek = records.need.get(suggestion.seekNeedId);
+  const offer = records.need.get(suggestion.offerNeedId);
+  const seeker = seek && records.contact.get(seek.contactId);
+  const offerer = offer && records.contact.get(offer.contactId);
+  if (!seeker || !offerer) return [];
 
-function getCompanyKey(contact: Contact): string {
-  const companyKey = companyKeyByContact.get(contact) ?? getNameKey(contact.company ?? '');
-  companyKeyByContact.set(contact, companyKey);
-  return companyKey;
+  const areColleagues = Boolean(
+    seeker.company && offerer.company && getNameKey(seeker.company) === getNameKey(offerer.company),
+  );
+  const recencyKey = (seek.createdAt > offer.createdAt ? seek.createdAt : offer.createdAt) + suggestion.id;
+  return [{ suggestion, seek, offer, seeker, offerer, areColleagues, recencyKey }];
 }
 
-function listIntros(
-  suggestions: RecordSet['introSuggestion'],
-  needs: RecordSet['need'],
-  contacts: RecordSet['contact'],
-): Intro[] {
-  const intros: Intro[] = [];
-  for (const suggestion of suggestions.listValues()) {
-    if (!isOpenSuggestion(suggestion) || !hasCurrentMatch(suggestion, needs)) continue;
-    const seek = needs.get(suggestion.seekNeedId);
-    const offer = needs.get(suggestion.offerNeedId);
-    const seeker = seek && contacts.get(seek.contactId);
-    const offerer = offer && contacts.get(offer.contactId);
-    if (!seeker || !offerer) continue;
-    const areColleagues = seeker.company !== null && getCompanyKey(seeker) === getCompanyKey(offerer);
-    intros.push({ suggestion, seek, offer, seeker, offerer, areColleagues });
+function listChangedSuggestionIds(records: RecordSet, lastRecords: RecordSet): Set<string> {
+  const changedIds = new Set(records.introSuggestion.listChangedKeys(lastRecords.introSuggestion));
+  if (lastRecords.introSuggestion.size === 0) return changedIds;
+
+  for (const contactId of listChangedContactIds(records, lastRecords)) {
+    records.suggestionIdsByContactId.get(contactId)?.forEach((id) => changedIds.add(id));
   }
-  return intros;
+  return changedIds;
 }
 
 /** The suggestions that await a decision, postponed ones included, in no order. */
-export const selectIntros = createSelector(
-  [
-    (state: RootState) => selectRecords(state).introSuggestion,
-    (state: RootState) => selectRecords(state).need,
-    (state: RootState) => selectRecords(state).contact,
-  ],
-  listIntros,
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
-);
+export const selectIntros = createIncrementalSelector<Intro>((lastList, records, lastRecords) => {
+  const changedIds = listChangedSuggestionIds(records, lastRecords);
+  if (changedIds.size === 0) return lastList;
+
+  const unchangedIntros = lastList.filter(({ suggestion }) => !changedIds.has(suggestion.id));
+  return unchangedIntros.concat(
+    [...changedIds].flatMap((id) => resolveIntro(records.introSuggestion.get(id), records)),
+  );
+});
 
 export function splitIntros(intros: Intro[], now: Date): { current: Intro[]; postponed: Intro[] } {
   const current: Intro[] = [];
@@ -63,17 +60,12 @@ export function splitIntros(intros: Intro[], now: Date): { current: Intro[]; pos
   return { current, postponed };
 }
 
-/** Orders by the newer need. The id keeps the order stable between renders and phones. */
-function getRecencyKey({ seek, offer, suggestion }: Intro): string {
-  return (seek.createdAt > offer.createdAt ? seek.createdAt : offer.createdAt) + suggestion.id;
-}
-
 /** Best first. Colleagues probably know each other, so they come last. */
 export function compareIntros(first: Intro, second: Intro): number {
   return (
     Number(first.areColleagues) - Number(second.areColleagues) ||
     second.suggestion.score - first.suggestion.score ||
-    (getRecencyKey(first) > getRecencyKey(second) ? -1 : 1)
+    (first.recencyKey > second.recencyKey ? -1 : 1)
   );
 }
 

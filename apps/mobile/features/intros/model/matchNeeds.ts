@@ -1,12 +1,12 @@
-import type { Operation } from '@/lib/api/types';
+import type { IntroSuggestion, Operation } from '@/lib/api/types';
 import { LIMITS } from '@/lib/limits';
 import type { RecordSet } from '@/lib/records/recordSet';
 import type { NeedMatch, SearchIndex } from '@/lib/search/searchIndex';
 import { saveChanges } from '@/lib/store/changes';
 import { updateSearchIndex } from '@/lib/store/search';
-import { selectRecords } from '@/lib/store/selectors';
+import { selectIsFirstSyncComplete, selectRecords } from '@/lib/store/selectors';
 import { outboxActions } from '@/lib/store/slices/outbox';
-import type { AppThunk } from '@/lib/store/types';
+import type { AppThunk, RootState } from '@/lib/store/types';
 import { writeOutbox } from '@/lib/store/writeOutbox';
 import { processInSlices } from '@/lib/timeSlicing';
 
@@ -17,10 +17,43 @@ const MAX_MATCH_COUNT_PER_NEED = 25;
 /** The suggestions that one batch creates fit into one change. */
 const BATCH_SIZE = LIMITS.operationsPerChange / MAX_MATCH_COUNT_PER_NEED;
 
+/** About 200 kB of suggestions. */
+const MAX_QUEUED_SUGGESTION_COUNT = 400;
+
+function countQueuedSuggestions({ outbox }: RootState): number {
+  return outbox.changes.reduce(
+    (count, { operations }) => count + (operations[0]?.type === 'introSuggestion' ? operations.length : 0),
+    0,
+  );
+}
+
+/**
+ * Matching waits for the first sync, before which a need would be compared with only a part of the account. It also
+ * waits behind many unsynced suggestions, which would otherwise fill the outbox and leave no room for captures.
+ */
+export function selectIsMatchingDue(state: RootState): boolean {
+  return (
+    state.outbox.unmatchedNeedIds.length > 0 &&
+    selectIsFirstSyncComplete(state) &&
+    countQueuedSuggestions(state) < MAX_QUEUED_SUGGESTION_COUNT
+  );
+}
+
 async function findNewMatches(index: SearchIndex, needIds: string[]): Promise<Map<string, NeedMatch>> {
   const matches: NeedMatch[] = [];
   await processInSlices(needIds, (needId) => matches.push(...index.findNeedMatches(needId, MAX_MATCH_COUNT_PER_NEED)));
   return pickBestMatches(matches);
+}
+
+/** A deleted need no longer names its contact, so any suggestion may rest on it. */
+function listCandidateSuggestions(records: RecordSet, needIds: string[]): IntroSuggestion[] {
+  const needs = needIds.flatMap((id) => records.need.get(id) ?? []);
+  if (needs.length < needIds.length) return records.introSuggestion.listValues();
+
+  const suggestionIds = new Set(
+    needs.flatMap(({ contactId }) => records.suggestionIdsByContactId.get(contactId) ?? []),
+  );
+  return [...suggestionIds].flatMap((id) => records.introSuggestion.get(id) ?? []);
 }
 
 /** A pair that is already suggested stays, even if it is no longer among a need's best, so this search has no limit. */
@@ -30,8 +63,7 @@ async function findReplacements(
   needIds: string[],
 ): Promise<Map<string, NeedMatch | undefined>> {
   const changedNeedIds = new Set(needIds);
-  const affectedSuggestions = records.introSuggestion
-    .listValues()
+  const affectedSuggestions = listCandidateSuggestions(records, needIds)
     .filter(({ seekNeedId, offerNeedId }) => changedNeedIds.has(seekNeedId) || changedNeedIds.has(offerNeedId))
     .filter(isOpenSuggestion);
 
@@ -67,10 +99,10 @@ function matchBatch(needIds: string[]): AppThunk {
   };
 }
 
-/** Updates the suggestions for every need in `outbox.unmatchedNeedIds`. After a rejection, the rest stays queued. */
+/** Updates the suggestions for the needs in `outbox.unmatchedNeedIds`. After a rejection, the rest stays queued. */
 export function matchNeeds(): AppThunk {
   return async (dispatch, getState) => {
-    while (getState().outbox.unmatchedNeedIds.length > 0) {
+    while (selectIsMatchingDue(getState())) {
       await dispatch(matchBatch(getState().outbox.unmatchedNeedIds.slice(0, BATCH_SIZE)));
     }
   };

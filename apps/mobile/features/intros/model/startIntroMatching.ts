@@ -1,15 +1,9 @@
-import { selectIsFirstSyncComplete } from '@/lib/store/selectors';
-import type { AppStore, RootState } from '@/lib/store/types';
+import type { AppStore } from '@/lib/store/types';
 import { watchState } from '@/lib/store/watchState';
 
-import { matchNeeds } from './matchNeeds';
+import { matchNeeds, selectIsMatchingDue } from './matchNeeds';
 
 const RETRY_DELAY_MS = 10_000;
-
-/** Until the first sync has ended, a need would be compared with only a part of the account. */
-function selectIsMatchingDue(state: RootState): boolean {
-  return state.outbox.unmatchedNeedIds.length > 0 && selectIsFirstSyncComplete(state);
-}
 
 /** Matches needs whenever some are waiting. Returns the function that stops it. */
 export function startIntroMatching(store: AppStore): () => void {

@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 
 import { useDevice } from '@/lib/device/DeviceContext';
 import { useAppSelector, useAppStore } from '@/lib/store/hooks';
-import { updateSearchIndex } from '@/lib/store/search';
-import { selectIsOnline, selectRecords } from '@/lib/store/selectors';
+import { startIndexing } from '@/lib/store/search';
+import { selectIsOnline } from '@/lib/store/selectors';
 import { refreshSession } from '@/lib/store/session';
-import { watchState } from '@/lib/store/watchState';
 import { runSync } from '@/lib/sync/runSync';
 import { startAutomaticSync } from '@/lib/sync/startAutomaticSync';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
@@ -17,7 +16,7 @@ export function useBackgroundWork(): void {
   const isOnline = useAppSelector(selectIsOnline);
 
   useEffect(() => startAutomaticSync(store, networkStatus), [store, networkStatus]);
-  useEffect(() => watchState(store, selectRecords, () => void store.dispatch(updateSearchIndex())), [store]);
+  useEffect(() => startIndexing(store), [store]);
   useEffect(() => {
     if (isOnline) void store.dispatch(refreshSession());
   }, [store, isOnline]);
