@@ -28,6 +28,7 @@ it.each([
   ['a small home town', 'Who lives in Goerlitz?', 'Mateo Quiroga'],
   ['a planned visit', "I'm in Berlin next week, who could I have coffee with?", 'Omar Haddad'],
   ['a family location', 'Whose family is in Lagos?', 'Omar Haddad'],
+  ['a need with a destination', 'I am moving to Berlin and need a tax advisor', 'Lena Kraus'],
   ['a name', 'What does Lena do?', 'Lena Kraus'],
   ['a misspelled company', 'Who works at Parselnest?', 'Mateo Quiroga'],
   ['a misspelled profession', 'Who is a fysiotherapist?', 'Mateo Quiroga'],

@@ -10,22 +10,25 @@ const LINKING_ELEMENTS = ['', 's', 'n', 'en', 'es', 'e', 'er'];
 function isKnownHead(lexicon: Lexicon, key: string): boolean {
   if (lexicon.particles.has(key)) return false;
   const stem = stemWord(key);
-  return lexicon.termStems.has(stem) || lexicon.genericStems.has(stem) || lexicon.serviceWordsByStem.has(stem);
+  if (lexicon.serviceWordsByStem.has(stem) || lexicon.stemsByKey.has(key)) return true;
+  return stem.length >= MIN_HEAD_LENGTH && (lexicon.termStems.has(stem) || lexicon.genericStems.has(stem));
+}
+
+/** The shorter a modifier, the more unrelated words begin with it, and the more exactly it has to be listed. */
+function isKnownModifier(lexicon: Lexicon, key: string): boolean {
+  if (key.length <= MIN_PART_LENGTH) return lexicon.wordTerms.has(key);
+  const isKnownStem = key.length >= MIN_SOLE_KNOWN_PART_LENGTH && lexicon.termStems.has(key);
+  return isKnownStem || lexicon.stemsByKey.has(key) || lexicon.languages.has(key);
 }
 
 /** The known word in a modifier: a noun with a linking element ("hochzeits") or the root of a verb ("schwimm"). */
 function findModifier(lexicon: Lexicon, text: string): string | undefined {
-  // A three-letter word that only occurs within a phrase begins too many unrelated words.
-  const isKnown = (key: string): boolean =>
-    key.length > MIN_PART_LENGTH
-      ? lexicon.stemsByKey.has(key) || lexicon.languages.has(key)
-      : lexicon.wordTerms.has(key);
   for (const link of LINKING_ELEMENTS) {
     const noun = text.slice(0, text.length - link.length);
-    if (text.endsWith(link) && noun.length >= MIN_PART_LENGTH && isKnown(noun)) return noun;
+    if (text.endsWith(link) && noun.length >= MIN_PART_LENGTH && isKnownModifier(lexicon, noun)) return noun;
   }
   const infinitive = text.endsWith('er') || text.endsWith('el') ? `${text}n` : `${text}en`;
-  return isKnown(infinitive) ? infinitive : undefined;
+  return isKnownModifier(lexicon, infinitive) ? infinitive : undefined;
 }
 
 /** Splits a German compound into modifier and head, preferring two known parts, then a known head. */

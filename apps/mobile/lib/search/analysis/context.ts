@@ -1,7 +1,6 @@
 import { isBroadConcept, isJobConcept } from '../taxonomy/concepts';
 import type { Mention } from './mentions';
-
-const PLURAL_PERSON_NOUN = /(?:[eo]rs|ists|ants|ians|ects|innen|werker|berater|arzte|anwalte)$/;
+import { namesAudience } from './tokens';
 
 export function isJob({ term }: Mention): boolean {
   return isJobConcept(term.concept);
@@ -23,7 +22,7 @@ export function isSpecialityOf(mention: Mention, other: Mention): boolean {
 export function isAudience(mention: Mention): boolean {
   const [token] = mention.tokens;
   if (token?.attachment !== 'audience' || token.isVerb) return false;
-  return !isJob(mention) || !isStrong(mention) || mention.tokens.some(({ word }) => PLURAL_PERSON_NOUN.test(word.key));
+  return !isJob(mention) || !isStrong(mention) || mention.tokens.some(namesAudience);
 }
 
 /** In "wants a deck before meeting investors", the investors are only the background of the request. */

@@ -1,7 +1,7 @@
 import { getLexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
 import { compareWordForms } from './stemming';
-import type { Token } from './tokens';
+import { namesAudience, type Token } from './tokens';
 
 /** One occurrence of a taxonomy term. `tokens` are in sentence order, from index `start` to index `end` inclusive. */
 export type Mention = { term: Term; tokens: readonly Token[]; start: number; end: number };
@@ -59,7 +59,8 @@ function findLoosePairs(tokens: readonly Token[], first: Token, start: number): 
     const reversedTerms = findPhraseTerms(last, first);
     if (forwardTerms.length + reversedTerms.length === 0 || !canFormPair(tokens.slice(start, end + 1))) continue;
     const hasSubjectBetween = tokens.slice(start + 1, end).some(({ word }) => word.isSubject);
-    for (const term of hasSubjectBetween ? forwardTerms : [...forwardTerms, ...reversedTerms]) {
+    const canReverse = !hasSubjectBetween && (!namesAudience(last) || namesAudience(first));
+    for (const term of canReverse ? [...forwardTerms, ...reversedTerms] : forwardTerms) {
       if (term.stems.length === 2 && !term.hasConjunction && hasTermForm(first, term) && hasTermForm(last, term))
         mentions.push({ term, tokens: [first, last], start, end });
     }

@@ -10,11 +10,20 @@ function isSpecialityOf(entry: WeightedConcept, other: WeightedConcept): boolean
   return entry.weight > WEIGHT.context && entry.concept.ancestors.includes(other.concept);
 }
 
+/** Topics are coarse: "venture capital" does not contradict a sentence about seed rounds. */
+function isNear(entry: WeightedConcept, topicEntry: WeightedConcept): boolean {
+  const { concept, weight } = entry;
+  const isSibling = concept.ancestors[0] !== undefined && concept.ancestors[0] === topicEntry.concept.ancestors[0];
+  return (
+    concept === topicEntry.concept || isSpecialityOf(entry, topicEntry) || (isSibling && weight === WEIGHT.primary)
+  );
+}
+
 /** The topic names the subject. The sentence can narrow it to a speciality, and its other concepts are secondary. */
 function mergeConcepts(sentence: Meaning, topic: Meaning): WeightedConcept[] {
   const isTopicKnown = findMainConcept(topic)?.weight === WEIGHT.primary;
   const sentenceConcepts = sentence.concepts.map((entry) => {
-    const isConfirmed = topic.concepts.some((other) => other.concept === entry.concept || isSpecialityOf(entry, other));
+    const isConfirmed = topic.concepts.some((topicEntry) => isNear(entry, topicEntry));
     const isOverruled = isTopicKnown || (entry.weight < WEIGHT.problem && topic.unknownStems.length > 0);
     return isOverruled && !isConfirmed ? { ...entry, weight: entry.weight * WEIGHT.secondary } : entry;
   });

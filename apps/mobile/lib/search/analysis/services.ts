@@ -14,7 +14,7 @@ function isPartOfJobName({ word }: Token, next: Token | undefined, jobStems: rea
 
 /** "used to" sells nothing second-hand, and someone who "has a workshop" does not teach. */
 function hasOtherSense({ word }: Token, next: Token | undefined, kind: NeedKind): boolean {
-  return (word.key === 'used' && next?.link === 'audience') || (kind === 'offer' && PREMISES_WORDS.includes(word.key));
+  return (word.key === 'used' && next?.link !== undefined) || (kind === 'offer' && PREMISES_WORDS.includes(word.key));
 }
 
 /** What the sentence says is done with its subject. */

@@ -15,6 +15,7 @@ const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
 ];
 const SUFFIXES = ['ung', 'ing', 'er', 'en', 'ed', 'e', 's'];
 const DERIVATIONAL_SUFFIX = /(er|ing|ung)(?:s|n|ei|en|in|innen)?$/;
+const PARTICIPLE = /.[^e]ed$/;
 const ENGLISH_INFLECTION = /(?:s|ed|ing)$/;
 /** A stem such as "bak" that has lost its silent e. */
 const SHORT_SYLLABLE = /^[^aeiou][aeiou][^aeiouwxy]$/;
@@ -23,6 +24,8 @@ function removeSuffixes(word: string): string {
   const suffix = SUFFIXES.find((candidate) => word.endsWith(candidate));
   if (suffix === undefined || word.endsWith('ss') || word.length - suffix.length < MIN_STEM_LENGTH) return word;
   const stem = word.slice(0, -suffix.length);
+  // In "green" and "mentee", the second e is part of the vowel and starts no suffix.
+  if (stem.endsWith('e') && suffix.startsWith('e') && suffix !== 'er') return word;
   if (stem.length > MIN_STEM_LENGTH) return removeSuffixes(stem);
   return suffix !== 's' && SHORT_SYLLABLE.test(stem) ? `${stem}e` : stem;
 }
@@ -42,7 +45,8 @@ export function stemWord(key: string): string {
 export function compareWordForms(key: string, baseKey: string, stem: string): 'sure' | 'possible' | 'unrelated' {
   // "spends" is no form of the German "spenden".
   if (baseKey.endsWith('en') && ENGLISH_INFLECTION.test(key) && !key.startsWith(baseKey)) return 'unrelated';
-  // A listed plural is a noun, so "rolled" is no form of "rolls".
+  // A listed participle or plural stands for itself: "charge" is no form of "charged", nor "rolled" of "rolls".
+  if (PARTICIPLE.test(baseKey)) return key.startsWith(baseKey) ? 'sure' : 'unrelated';
   if (baseKey.endsWith('s') && key.endsWith('ed')) return 'unrelated';
   const suffix = DERIVATIONAL_SUFFIX.exec(key)?.[1];
   const baseSuffix = DERIVATIONAL_SUFFIX.exec(baseKey)?.[1];

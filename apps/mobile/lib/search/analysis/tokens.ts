@@ -18,6 +18,15 @@ export type Token = {
 
 const WORDS_BEFORE_VERB = new Set(['to', 'who', 'can', 'could']);
 
+/** Endings of plural nouns for people and businesses. */
+const AUDIENCE_NOUN =
+  /(?:[eo]rs|ists|ants|ians|ects|practices|firms|agencies|clinics|innen|werker|berater|arzte|anwalte|praxen)$/;
+
+/** True for the people in "for tax advisors". */
+export function namesAudience({ word, attachment }: Token): boolean {
+  return attachment === 'audience' && AUDIENCE_NOUN.test(word.key);
+}
+
 function isVerbPosition(word: Word, previousWord: Word | undefined): boolean {
   return previousWord ? WORDS_BEFORE_VERB.has(previousWord.key) : word.hasVerbForm;
 }
@@ -29,9 +38,11 @@ function continuesList(nextWord: Word | undefined, wordAfter: Word | undefined):
   return !(takesObject && (nextWord.hasVerbForm || nextWord.key.endsWith('t')));
 }
 
-/** In an offer, "who" adds a second service. In a seek it only adds a condition: "a vet who treats parrots". */
-function getFunctionClass(word: Word, kind: NeedKind): FunctionWordClass | undefined {
-  return kind === 'offer' && word.key === 'who' ? 'boundary' : word.functionClass;
+function getFunctionClass({ key, functionClass }: Word, kind: NeedKind): FunctionWordClass | undefined {
+  // In an offer, "who" adds a second service. In a seek it only adds a condition: "a vet who treats parrots".
+  if (kind === 'offer' && key === 'who') return 'boundary';
+  // In a seek, "to" starts an infinitive far more often than it names an audience.
+  return kind === 'seek' && key === 'to' ? 'preposition' : functionClass;
 }
 
 export function createTokens(words: readonly Word[], kind: NeedKind): Token[] {
@@ -50,7 +61,7 @@ export function createTokens(words: readonly Word[], kind: NeedKind): Token[] {
         tokens.push({ word: part, clauseIndex, link, attachment, isRequested, isVerb });
         link = undefined;
       }
-      hasSubject ||= word.isSubject;
+      hasSubject ||= word.isSubject || word.terms.length > 0;
     } else if (functionClass === 'filler') {
       link ??= functionClass;
     } else if (functionClass === 'audience' || functionClass === 'preposition') {

@@ -26,13 +26,14 @@ function sumEvidence(concept: Concept, mentions: readonly Mention[]): number {
     .reduce((sum, { term }) => sum + EVIDENCE[term.strength] + (term.stems.length > 1 ? PHRASE_EVIDENCE : 0), 0);
 }
 
-/** A single ambiguous word needs the sentence's support: "dog salon" is not about dogs, nor "clean the office" about offices. */
+/** "dog salon" is not about dogs, nor "clean the office" about offices. */
 function isIncidental(hint: Mention, hints: readonly Mention[], tokens: readonly Token[]): boolean {
   const next = tokens[hint.end + 1];
   // A following word in -en is the verb that ends a German clause.
   const isCompleted =
     next !== undefined && next.link === undefined && next.word.isSubject && !next.word.key.endsWith('en');
-  return isCompleted || isAudience(hint) || (!isVerb(hint) && hints.some(isVerb));
+  const isAttached = hint.tokens[0]?.attachment !== undefined && hints.some((other) => other.end < hint.start);
+  return isCompleted || isAttached || isAudience(hint) || (!isVerb(hint) && hints.some(isVerb));
 }
 
 /** A clear term overrules a hint, unless it only names the purpose or the thing that has the problem. */

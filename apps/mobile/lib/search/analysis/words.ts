@@ -50,21 +50,19 @@ function isInflectionOf(key: string, { keys: [termKey = ''] }: Term): boolean {
 }
 
 function findWordTerms(lexicon: Lexicon, key: string, stem: string, isGeneric: boolean): Term[] {
-  return findNearestTerms(lexicon.wordTerms.get(stem) ?? [], key).flatMap((term) => {
+  const terms = (lexicon.wordTerms.get(stem) ?? []).flatMap((term): Term | Term[] => {
     // "market" shares its stem with "marketing", but is a word of its own.
     if (isGeneric) return isInflectionOf(key, term) ? term : [];
     const certainty = compareWordForms(key, term.keys[0] ?? '', stem);
-    if (certainty === 'unrelated') return [];
-    return certainty === 'possible' && term.strength === 'strong' ? { ...term, strength: 'weak' } : term;
+    if (certainty === 'sure') return term;
+    return certainty === 'possible' && term.strength === 'strong' ? { ...term, strength: 'weak' } : [];
   });
+  return findNearestTerms(terms, key);
 }
 
 function findServiceType(lexicon: Lexicon, key: string, stem: string): ServiceType | undefined {
   const entries = lexicon.serviceWordsByStem.get(stem);
-  // A listed participle stands for itself: "used" means second-hand, and "uses" does not.
-  const isForm = (baseKey: string): boolean =>
-    baseKey.endsWith('ed') ? key === baseKey : compareWordForms(key, baseKey, stem) === 'sure';
-  return entries?.find((entry) => isForm(entry.key))?.serviceType;
+  return entries?.find((entry) => compareWordForms(key, entry.key, stem) === 'sure')?.serviceType;
 }
 
 /** A term of an object can state a service type in its last part: "Schwimmkurs", "Weinhändler". */

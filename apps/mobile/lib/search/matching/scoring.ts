@@ -1,5 +1,5 @@
 import type { Meaning } from '../analysis/meaning';
-import type { WeightedConcept } from '../analysis/weights';
+import { WEIGHT, type WeightedConcept } from '../analysis/weights';
 import {
   hasCityConflict,
   hasCountryConflict,
@@ -35,9 +35,14 @@ export function findBestConceptPair(seek: Meaning, offer: Meaning): ConceptPair 
   return best;
 }
 
-/** Cosine similarity of the subject words, provided that they share one that the taxonomy does not know. */
+function hasClearConcept({ concepts: [main] }: Meaning): boolean {
+  return main?.weight === WEIGHT.primary;
+}
+
+/** Cosine similarity of the subject words, for sentences whose shared subject the taxonomy does not know. */
 function scoreOverlap(seek: Meaning, offer: Meaning, getIdf: GetIdf): number {
   if (!seek.unknownStems.some((stem) => offer.unknownStems.includes(stem))) return 0;
+  if (hasClearConcept(seek) && hasClearConcept(offer)) return 0;
   const sumIdf = (stems: readonly string[]): number => stems.reduce((sum, stem) => sum + getIdf(stem), 0);
   const sharedStems = seek.subjectStems.filter((stem) => offer.subjectStems.includes(stem));
   const overlap = sumIdf(sharedStems) / Math.sqrt(sumIdf(seek.subjectStems) * sumIdf(offer.subjectStems));

@@ -1,8 +1,10 @@
 import type { NeedKind } from '@/lib/api/types';
 
-import { analyzeMeaning, analyzeText, type Meaning } from '../analysis/meaning';
+import { analyzeMeaning, analyzeText, findMainConcept, type Meaning } from '../analysis/meaning';
+import { WEIGHT } from '../analysis/weights';
 import { analyzeWord, analyzeWords, listParts, type Word } from '../analysis/words';
 import { removeDuplicates } from '../collections';
+import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
 import { countPostings, type Field, type WordIndex } from './wordIndex';
 
@@ -31,6 +33,8 @@ const MIN_CORRECTED_LENGTH = 5;
 const MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS = 3;
 const MIN_LONG_WORD_LENGTH = 9;
 
+const DEFINITE_ARTICLES = ['the', 'der', 'die'];
+const DIRECTION_WORDS = ['to', 'nach'];
 const CLOSING_PLACE = /\b(?:in|near) (\p{Lu}\p{Ll}+)\??$/u;
 
 function isUnknown(wordIndex: WordIndex, word: Word): boolean {
@@ -91,11 +95,27 @@ function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
   );
 }
 
+/** "Who did I meet…" and "The one with the hat" describe a person. "The boiler is broken" describes a need. */
+function describesPerson(words: readonly Word[], meaning: Meaning): boolean {
+  if (words.some(({ key }) => getLexicon().recollectionWords.has(key))) return true;
+  return DEFINITE_ARTICLES.includes(words[0]?.key ?? '') && findMainConcept(meaning) === undefined;
+}
+
+/** Whoever ships a container "to Hamburg" need not live there. */
+function isDestination(place: Word, words: readonly Word[], meaning: Meaning): boolean {
+  const main = findMainConcept(meaning);
+  const isRemoteJob = main?.weight === WEIGHT.primary && isJobConcept(main.concept) && !main.concept.isLocal;
+  return isRemoteJob && DIRECTION_WORDS.includes(words[words.indexOf(place) - 1]?.key ?? '');
+}
+
 export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, needKind }: RetrievalRequest): Question {
   const { familyWords, recollectionWords } = getLexicon();
   const words = correctSpelling(wordIndex, analyzeWords(question).slice(0, MAX_WORD_COUNT));
-  const place = findPlace(wordIndex, words, question);
   const meaning = analyzeMeaning(words, 'seek');
+  const isRecollection = describesPerson(words, meaning);
+  // In a description, a place is one more detail: where they met, or where the person went.
+  const namedPlace = isRecollection ? undefined : findPlace(wordIndex, words, question);
+  const place = namedPlace && !isDestination(namedPlace, words, meaning) ? namedPlace : undefined;
   const isAboutFamily = meaning.subjectStems.length <= 2 && words.some(({ key }) => familyWords.has(key));
   return {
     needKind,
@@ -105,6 +125,6 @@ export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, nee
     termWords: listLookupWords(wordIndex, searchTerms.flatMap(analyzeWords).slice(0, MAX_WORD_COUNT)),
     place,
     placeField: isAboutFamily ? 'familyLocation' : 'homeCity',
-    isRecollection: words.some(({ key }) => recollectionWords.has(key)),
+    isRecollection,
   };
 }

@@ -4,6 +4,7 @@ import type { Indexes } from '../contactRecords';
 import type { IndexedNeed } from '../matching/needIndex';
 import { MATCH_THRESHOLD } from '../matching/scoring';
 import { isJobConcept } from '../taxonomy/concepts';
+import { getLexicon } from '../taxonomy/lexicon';
 import { createCoverage } from './coverage';
 import type { Question } from './question';
 
@@ -104,14 +105,20 @@ function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Qu
   const isAtPlace = (contactId: string): boolean =>
     residents.has(contactId) || mentions.some((postings) => postings.has(contactId));
 
-  const hasSubject = question.words.some((word) => word.isSubject) || question.termWords.length > 0;
+  const subjectWords = [...question.words, ...question.termWords].filter((word) => word.isSubject);
+  const hasSubject = subjectWords.some(({ key }) => !getLexicon().visitWords.has(key));
   const ranked = hasSubject ? rankBySubject(indexes, question, isAtPlace) : [];
-  if (ranked.some(({ score }) => score >= ANSWER_THRESHOLD) || (hasSubject && asksForService(question))) return ranked;
-
-  // "Who did I meet in Hamburg?" is answered by the notes, and "Who lives in Hamburg?" by the home cities.
-  const contactIds = question.isRecollection ? wordIndex.getPostings('note', place).keys() : residents.keys();
-  const score = question.isRecollection && hasSubject ? RESIDENT_SCORE * CANDIDATE_ONLY_FACTOR : RESIDENT_SCORE;
-  return [...contactIds].map((contactId) => ({ contactId, score, need: undefined }));
+  if (ranked.some(({ score }) => score >= ANSWER_THRESHOLD)) return ranked;
+  if (hasSubject && asksForService(question)) {
+    // Matches elsewhere are no answer, but stay candidates for the selection step.
+    return rankBySubject(indexes, question, () => true).map((contact) => ({
+      ...contact,
+      score: contact.score * CANDIDATE_ONLY_FACTOR,
+    }));
+  }
+  return [...residents.keys()]
+    .slice(0, MAX_CONTACT_COUNT)
+    .map((contactId) => ({ contactId, score: RESIDENT_SCORE, need: undefined }));
 }
 
 /** The contacts that may answer `question`, best first. From a score of 0.5 upward a contact is an answer. */

@@ -33,57 +33,64 @@ export const PARTICLES = `it up out off down after back away not no never new fi
   nicht kein keine keinen neu neue neuen neuer neues eigene eigenen eigenes`;
 
 /** Words that say that somebody needs or offers something, but not what. All inflections count. */
-export const GENERIC_WORDS = `help advice advise advisor adviser consult consultant consultancy support assist
-  assistance service provide provider offer expert expertise specialist specialise speciality professional pro
-  freelance freelancer independent agency firm company business studio practice team owner founder cofounder co head
-  lead chief director manager manage management partner broker person people contact guy woman man lady friend
-  colleague know knew known find found look search ask tell show list give gave take took make made run ran work
-  handle deal sort set put keep kept got use used try hope love keen desperate stuck struggle trouble problem issue
-  question recommend recommendation introduce introduction intro talk speak call meet met say said mention think
-  start plan prepare organise arrange create build built develop cover guide guidance focus base live stay visit
-  good great best better decent proper reliable experience experienced affordable cheap local small big large little
-  young old fresh right real nice top senior junior certified qualified licensed trained former urgent urgently
-  quick quickly fast soon asap finally badly mainly mostly especially including include several few lot other another
-  second next last early late long short full part happy able available free open interested ideally possible
-  client customer project thing stuff way kind type area field side name named network market industry sector world
-  line solution option idea tip process general private custom bespoke independent regular occasional
-  two three four five six seven eight nine ten twelve twenty thirty forty fifty sixty eighty hundred time day week weekend month year quarter hour today
-  tomorrow yesterday morning evening night spring summer autumn winter monday tuesday wednesday thursday friday
-  saturday sunday january february march april june july august september october november december
-  son daughter wife husband mother father mum mom dad parent sister brother kid child children adult beginner family
-  hilfe helfen hilft rat beraten berät berater beratung unterstützen unterstützt unterstützung begleiten begleitet
-  begleitung bieten bietet anbieter angebot dienstleister dienst experte spezialist spezialisiert fachmann fachfrau
-  profi freiberuflich selbstständig selbständig agentur firma firmen unternehmen betrieb büro praxis inhaber gründer
-  leiter leitet leitung geschäftsführer meister leute kontakt frau mann typ freund freundin kollege kollegin kennen
-  kennt kenne kennengelernt getroffen treffen finden findet machen macht geben gibt gebe nehmen nimmt übernehmen
-  übernimmt erledigen erledigt kümmern kümmert arbeiten arbeitet betreibt führt erstellen erstellt entwickeln
-  entwickelt planen plant organisiert vermitteln vermittelt empfehlen empfehlung fragen frage thema lassen lässt
-  wohnen wohnt leben lebt sitzt kommt kommen geht hieß heißt zeig gut günstig zuverlässig erfahren erfahrung klein
-  groß alt jung passend ordentlich dringend endlich schnell bald kurzfristig laufend frei nächste letzte weitere
-  andere kunde kunden projekt bereich branche markt lösung nähe zwei drei vier fünf sechs zeit tag woche wochenende
-  monat jahr jahre heute morgen abend frühjahr sommer herbst montag dienstag mittwoch donnerstag freitag samstag
-  sonntag januar februar märz mai juni juli oktober dezember sohn tochter mutter vater eltern schwester bruder kind
-  kinder erwachsene anfänger familie
-  maintenance cost price rate budget system setup opinion feedback input insight access detail level quality kosten along above behind ahead well simple easy hard clear high low large huge tiny modern classic main whole entire current recent previous ex
-  next upcoming own single same different similar certain serious terrible awful bad poor constant complete total
-  perfect ideal suitable trustworthy skilled capable competent talented strong solid excellent brilliant willing
-  ready sure spare extra enough half couple dozen thousand mid size sized medium ambitious active busy friendly
-  become became come came leave left bring brought turn feel felt seem hear heard see saw wish stop finish begin
-  continue decide expect happen like enjoy hate dread worry worried afraid fed tired lost lose wonder figure serve
-  act cope rely depend reach connect point refer chat catch grab mind care matter check review redo update upgrade
-  change replace add fix launch grow scale boost increase reduce cut save win land close join host hold
-  mostly usually often sometimes always lately recently soon later ago anymore properly personally directly together
-  abroad nearby somewhere anywhere everywhere else really actually probably maybe rather almost nearly twice once
-  daily weekly monthly yearly annual startup sme brand product organisation organization group member employee
-  ehemalig früher aktuell bisher neu einfach schwer hoch richtig komplett ganze erste zweite gleich verschieden
-  kompetent fähig vernünftig bezahlbar mittelständisch mittelstand regelmäßig gelegentlich nebenbei inzwischen
-  unbedingt demnächst bereits seit lange kurz oft weiß wissen sagen sagt sehen sieht stehen steht bleiben holen
-  bekommen bekommt überlegt versucht denkt klären prüfen schwerpunkt kapazität kapazitäten termin termine produkt
-  mitarbeiter problem probleme ärger tipp tipps`;
+export const GENERIC_WORDS = `able above abroad access act active actually add administrator adult advice advise
+  adviser advisor affordable afraid agency ago ahead almost along always ambitious analyst annual another anymore
+  anywhere april area arrange asap ask assessment assist assistance associate august autumn available awful bad badly
+  base became become begin beginner behind bespoke best better big blind boost brand brilliant bring broker brother
+  brought budget build built business busy call came capable care catch certain certified change chat cheap check
+  chief child children classic clear client close co cofounder colleague come commercial company competent complete
+  connect constant consult consultancy consultant consultation contact contain continue coordinator cope cost couple
+  cover create current custom customer cut dad daily daughter day deal december decent decide depend desperate detail
+  develop different directly director dozen dread early easy eight eighty electric else employee engineer enjoy enough
+  entire especially evening everywhere ex excellent executive expect experience experienced expert expertise extra
+  family fast father february fed feedback feel felt few field fifty figure finally find finish firm five fix flow
+  focus former forty found founder four free freelance freelancer fresh friday friend friendly full gave general give
+  good got grab great group grow guidance guide guy half handle happen happy hard hate head hear heard help high hold
+  hope host hour huge hundred husband idea ideal ideally include including increase independent industry input insight
+  interested intro introduce introduction issue january join july june junior keen keep kept kick kid kind knew know
+  known lady land large last late lately later launch lead leave left level licensed like line list little live local
+  long look lose lost lot love low made main mainly maintenance make man manage management manager march market matter
+  maybe medium meet member mention met mid mind modern mom monday month monthly morning mostly mother mum name named
+  nearby nearly network next nice night nine november occasional october offer officer often old once open operator
+  opinion option organisation organise organization other own owner parent part partner people perfect person
+  personally place plan planner point poor possible practice practitioner premise prepare previous price private pro
+  probably problem process product professional program programme project proper properly provide provider put
+  qualified quality quarter question quick quickly ran rate rather reach ready real really recent recently recommend
+  recommendation redo reduce refer regular reliable rely replace review right route run said same saturday save saw
+  say scale scheme search second sector see seem senior september serious serve service session set setup seven
+  several short show side similar simple single sister six sixty size sized skilled small sme social solid solution
+  sometimes somewhere son soon sort spare speak specialise specialist speciality spend spot spring stable start
+  startup stay stop strategist strong struggle stuck studio stuff suitable summer sunday support sure system take
+  talented talk team technician tell ten terrible thing think thirty thousand three thursday time tiny tip tired today
+  together tomorrow took top total trained trouble trust trustworthy try tuesday turn twelve twenty twice two type
+  upcoming update upgrade urgent urgently use used usually visit wait way wednesday week weekend weekly well whole
+  wife willing win winter wish woman wonder work world worried worry year yearly yesterday young
+  abend agentur aktuell alt anbieter andere anfänger angebot arbeiten arbeitet bald beauftragter begleiten begleitet
+  begleitung bekommen bekommt beraten berater beratung bereich bereits berät betreibt betrieb bezahlbar bieten bietet
+  bisher bleiben branche bruder büro demnächst denkt dezember dienst dienstag dienstleister donnerstag drei dringend
+  ehemalig einfach eltern empfehlen empfehlung endlich entwickeln entwickelt erfahren erfahrung erledigen erledigt
+  erste erstellen erstellt erwachsene experte fachfrau fachkraft fachmann familie februar finden findet firma firmen
+  frage fragen frau frei freiberuflich freitag freund freundin früher frühjahr fähig führt fünf ganze gebe geben geht
+  gelegentlich geschäftsführer getroffen gibt gleich groß gründer gut günstig heißt helfen herbst heute hieß hilfe
+  hilft hoch holen ingenieur inhaber inzwischen jahr jahre januar juli jung juni kapazität kapazitäten kauffrau
+  kaufmann kenne kennen kennengelernt kennt kind kinder klein klären kollege kollegin kommen kommt kompetent komplett
+  kontakt kosten kunde kunden kurz kurzfristig kümmern kümmert lange lassen laufend leben lebt leiter leitet leitung
+  letzte leute lässt lösung machen macht mai mann markt meister mitarbeiter mittelstand mittelständisch mittwoch monat
+  montag morgen mutter märz nebenbei nehmen neu nimmt nächste nähe oft oktober ordentlich organisiert passend planen
+  plant praxis problem probleme produkt profi projekt prüfen pädagoge pädagogin rat referent regelmäßig richtig sagen
+  sagt samstag schnell schwer schwerpunkt schwester sechs sehen seit selbstständig selbständig sieht sitzt sohn sommer
+  sonntag spezialisiert spezialist stehen steht tag techniker termin termine thema tipp tipps tochter treffen typ
+  unbedingt unternehmen unterstützen unterstützt unterstützung vater vermitteln vermittelt vernünftig verschieden
+  versucht vier weitere weiß wissen woche wochenende wohnen wohnt zeig zeit zuverlässig zwei zweite ärger überlegt
+  übernehmen übernimmt`;
 
 /** Mark a question that describes a remembered person instead of a need. */
-export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember
+export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember did wore trug
   kennengelernt getroffen traf hieß typ dame`;
+
+/** Say why the user visits a place, and not whom they look for there. */
+export const VISIT_WORDS = `coffee drink drinks beer lunch dinner breakfast trip conference flying travelling traveling
+  kaffee bier essen mittagessen abendessen reise konferenz fliege fahre`;
 
 /** Mark a question about where a contact's family is. */
 export const FAMILY_WORDS = `family parents relatives roots mother father familie eltern verwandte verwandtschaft`;

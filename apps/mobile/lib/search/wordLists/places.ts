@@ -25,7 +25,7 @@ export const COUNTRIES = `germany/deutschland austria/österreich switzerland/sc
   netherlands/niederlande/holland denmark/dänemark norway/norwegen sweden/schweden finland/finnland
   scandinavia/skandinavien/nordic/nordics poland/polen czechia/tschechien hungary/ungarn romania/rumänien
   bulgaria/bulgarien croatia/kroatien greece/griechenland turkey/türkei ukraine russia/russland italy/italien
-  spain/spanien portugal usa/america/amerika/american/states canada/kanada mexico/mexiko brazil/brasilien/brazilian
+  spain/spanien portugal usa/american/states canada/kanada mexico/mexiko brazil/brasilien/brazilian
   argentina/argentinien chile peru colombia/kolumbien israel egypt/ägypten morocco/marokko nigeria ghana kenya/kenia
   uae/emirates/emirate/gulf saudi india/indien/indian pakistan bangladesh/bangladesch china taiwan japan korea
   vietnam thailand indonesia/indonesien australia/australien zealand/neuseeland`;

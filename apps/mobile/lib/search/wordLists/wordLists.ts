@@ -7,6 +7,7 @@ import {
   GENERIC_WORDS,
   PARTICLES,
   RECOLLECTION_WORDS,
+  VISIT_WORDS,
   type FunctionWordClass,
 } from './functionWords';
 import { CITIES, COUNTRIES, LANGUAGES } from './places';
@@ -17,6 +18,7 @@ export type WordLists = {
   particles: Set<string>;
   recollectionWords: Set<string>;
   familyWords: Set<string>;
+  visitWords: Set<string>;
   genericStems: Set<string>;
   serviceWordsByStem: Map<string, { key: string; serviceType: ServiceType }[]>;
   /** The first name of each entry, by the key of each of its names. */
@@ -60,6 +62,7 @@ export function* compileWordLists(): Generator<void, WordLists> {
     particles: new Set(parseKeys(PARTICLES)),
     recollectionWords: new Set(parseKeys(RECOLLECTION_WORDS)),
     familyWords: new Set(parseKeys(FAMILY_WORDS)),
+    visitWords: new Set(parseKeys(VISIT_WORDS)),
     genericStems,
     serviceWordsByStem,
     cities: parseAliases(CITIES),

@@ -33,8 +33,8 @@ export const ACCOUNTING: Domain = {
       chartered accountant, accounts payable, bank reconciliation, does books, bilanzbuchhalter, monatsabschluss,
       kontierung, keeps books`,
     weakTerms: 'invoicing, books, accounts',
-    problemTerms: `shoebox, ledger, quittungen, buchen, verbuchen, zettelwirtschaft, schuhkarton, behind books,
-      invoices, rechnungen, belegchaos, accounts mess`,
+    problemTerms: `shoebox, ledger, quittungen, buchen, verbuchen, zettelwirtschaft, schuhkarton, expenses,
+      behind books, invoices, rechnungen, belegchaos, accounts mess, kassenbuch, ausgaben`,
   },
   payroll: {
     en: 'payroll',
@@ -108,7 +108,9 @@ export const ACCOUNTING: Domain = {
     de: 'Zahlungsabwicklung',
     kind: 'skill',
     terms: `payments, payment provider, stripe, point of sale, zahlungsanbieter, zahlungsverkehr, kassensystem,
-      card terminal, card reader, card payments, payment gateway, pos system, kartenzahlung, kartenterminal`,
+      card terminal, card reader, card payments, payment gateway, pos system, kartenzahlung, kartenterminal,
+      cash register, till system, card machine, registrierkasse, ec gerät`,
     weakTerms: 'kasse',
+    problemTerms: 'till',
   },
 };

@@ -57,7 +57,7 @@ export const AGRICULTURE: Domain = {
     en: 'forestry',
     de: 'Forstwirtschaft',
     kind: 'skill',
-    terms: 'forester, woodland, reforestation, förster, aufforstung, waldbesitzer, borkenkäfer',
+    terms: 'forester, woodland, reforestation, förster, aufforstung, waldbesitzer, borkenkäfer, forstwirt',
   },
   farmMachinery: {
     en: 'farm machinery',
@@ -77,7 +77,8 @@ export const AGRICULTURE: Domain = {
     en: 'organic certification',
     de: 'Biozertifizierung',
     kind: 'skill',
-    terms: 'convert organic, certified organic, bio siegel, umstellung bio, demeter, bioland',
+    terms: `convert organic, certified organic, bio siegel, umstellung bio, demeter, bioland, farm organic,
+      organic farming, ökolandbau`,
   },
   farmland: {
     en: 'farmland',
@@ -112,5 +113,11 @@ export const AGRICULTURE: Domain = {
     kind: 'skill',
     terms: `ecologist, biodiversity, rewilding, bat survey, artenschutz, environmental impact assessment,
       umweltgutachten`,
+  },
+  compost: {
+    en: 'compost and biogas',
+    de: 'Kompost',
+    kind: 'object',
+    terms: 'compost, biogas, biochar, manure, humus',
   },
 };

@@ -95,7 +95,8 @@ export const ARTS: Domain = {
     de: 'Schmuck',
     kind: 'object',
     terms: `jewelry, jeweller, goldsmith, silversmith, wedding rings, engagement ring, necklace, gemstones, diamonds,
-      goldschmied, eheringe, trauringe, verlobungsring, juwelier`,
+      goldschmied, eheringe, trauringe, verlobungsring, juwelier, jewellery designer, jewelry designer,
+      schmuckdesigner`,
     weakTerms: 'ring, brooch, kette',
   },
   watches: {
@@ -150,4 +151,11 @@ export const ARTS: Domain = {
     terms: 'linocut, etching, woodcut, linolschnitt, radierung',
   },
   typewriters: { en: 'typewriters', de: 'Schreibmaschinen', kind: 'object' },
+  archaeology: { en: 'archaeology', de: 'Archäologie', kind: 'skill', terms: 'archaeologist, archäologe' },
+  portraitPainting: {
+    en: 'portrait painting',
+    de: 'Porträtmalerei',
+    related: ['illustration'],
+    terms: 'portrait painter, paints portraits, pet portraits, caricaturist, porträtmaler',
+  },
 };

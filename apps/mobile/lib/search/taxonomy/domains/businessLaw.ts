@@ -19,7 +19,7 @@ export const BUSINESS_LAW: Domain = {
     terms: `contract lawyer, contract review, terms and conditions, nda, commercial law, commercial lawyer,
       commercial contracts, agb, vertragsprüfung, handelsrecht, wirtschaftsrecht, draft contracts, review contract,
       check contract, supplier contract, vertrag prüfen, verträge aufsetzen, terms of service, licence agreement,
-      drafts agreements, reviews agreements, prüft verträge`,
+      drafts agreements, reviews agreements, prüft verträge, terms use, impressum, imprint`,
     weakTerms: 'contract, vertrag, verträge, agreement',
     problemTerms: 'small print, clause, klausel, signing, unterschreiben',
   },
@@ -34,7 +34,8 @@ export const BUSINESS_LAW: Domain = {
       beteiligungsvertrag, rechtsform, articles of association, share options, stock options, vsop,
       holding structure, satzung, mitarbeiterbeteiligung, register company, form company, sets up companies,
       wirtschaftsanwalt, business lawyer, startup legal, startup law, venture lawyer, investment agreement,
-      convertible loan, wandeldarlehen`,
+      convertible loan, wandeldarlehen, share scheme, employee equity, equity plan, option pool, company secretary,
+      syndikus`,
     problemTerms: 'gmbh, ug, limited company, ltd, shareholders, gesellschafter, equity split, legal form',
   },
   employmentLaw: {
@@ -155,7 +156,7 @@ export const BUSINESS_LAW: Domain = {
     kind: 'skill',
     parent: 'compliance',
     terms: `ce marking, ce mark, emc testing, product safety, produktsicherheit, konformität, emv prüfung,
-      ce certification, ce, fcc, ukca, ul listing, tüv zulassung, certifies products, certify product`,
+      ce certification, ce, fcc, ukca, ul listing, tüv zulassung, certifies products, certify product, emc, emv`,
   },
   notary: {
     en: 'notary services',

@@ -61,7 +61,7 @@ export const EDUCATION: Domain = {
     en: 'admission test preparation',
     de: 'Testvorbereitung',
     kind: 'skill',
-    terms: 'gmat, gre, medizinertest, sat prep, entrance exam, aufnahmeprüfung',
+    terms: 'gmat, medizinertest, sat prep, entrance exam, aufnahmeprüfung',
   },
   schools: {
     en: 'school choice',

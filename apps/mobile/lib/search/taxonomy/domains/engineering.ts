@@ -30,7 +30,8 @@ export const ENGINEERING: Domain = {
     de: 'Maschinenbau',
     related: ['prototyping', 'manufacturing'],
     terms: `mechanical engineer, cad, konstrukteur, konstruktion, solidworks, technical drawings, mechanical design,
-      technische zeichnungen, konstruiert, sondermaschinen`,
+      technische zeichnungen, konstruiert, sondermaschinen, industriemechaniker, feinmechaniker, mechatronics,
+      mechatronik, mechatroniker, cad designer`,
   },
   robotics: { en: 'robotics', de: 'Robotik', kind: 'object', terms: 'robot, cobot, roboter' },
   industrialAutomation: {
@@ -102,7 +103,7 @@ export const ENGINEERING: Domain = {
     en: 'laboratory testing',
     de: 'Laboranalysen',
     terms: `lab test, lab analysis, test samples, water testing, soil testing, soil analysis, bodenanalyse,
-      wasseranalyse, shelf life testing, prüflabor, bodenproben`,
+      wasseranalyse, shelf life testing, prüflabor, bodenproben, testing lab, product testing`,
   },
   labSpace: {
     en: 'laboratory space',
@@ -123,5 +124,11 @@ export const ENGINEERING: Domain = {
     de: 'Hydraulik',
     kind: 'object',
     terms: 'pneumatics, pneumatik, compressed air, druckluft, compressor',
+  },
+  geology: {
+    en: 'geology',
+    de: 'Geologie',
+    kind: 'skill',
+    terms: 'geologist, geotechnical, soil survey, geologe, bodengutachten, baugrundgutachten, hydrologist',
   },
 };

@@ -81,7 +81,7 @@ export const EVENTS: Domain = {
     related: ['facilitation'],
     terms: `moderator, moderate, moderates, emcee, event host, presenter, moderiert, moderieren,
       master of ceremonies, hosts conferences, hosts panels, host gala, compere, chair panel, hosts galas,
-      hosts events stage, mc`,
+      hosts events stage, mc, toastmaster`,
     problemTerms: 'host awards, host evening, host conference, host event, host panel, abend führen',
   },
   eventTechnology: {
@@ -91,7 +91,7 @@ export const EVENTS: Domain = {
     related: ['audio'],
     terms: `av equipment, sound system, stage lighting, pa system, lichttechnik, tonanlage, bühnentechnik,
       audiovisual, projector, beamer, microphones, musikanlage, beschallung, av technician, mikrofone, leinwand,
-      sound and lighting, ton und licht, licht und ton`,
+      sound and lighting, ton und licht, licht und ton, lighting technician, stage technician, stage manager`,
   },
   livestreaming: {
     en: 'livestreaming',
@@ -132,7 +132,8 @@ export const EVENTS: Domain = {
     de: 'Kinderanimation',
     isLocal: true,
     equivalents: ['magician'],
-    terms: 'clown, face painting, puppet show, kids entertainer, kinderschminken, puppentheater',
+    terms: `clown, face painting, puppet show, kids entertainer, kinderschminken, puppentheater, puppeteer,
+      balloon artist`,
     problemTerms: 'kindergeburtstag, kids birthday, entertain kids',
   },
   comedy: { en: 'comedy', de: 'Comedy', terms: 'comedian, stand up comedy, kabarett, komiker, kabarettist' },

@@ -23,7 +23,7 @@ export const INDUSTRIES: Domain = {
   },
   fashion: {
     en: 'fashion',
-    de: 'Mode',
+    de: 'Modebranche',
     kind: 'industry',
     terms: 'clothing, apparel, bekleidung, modelabel, clothes, kleidung',
   },

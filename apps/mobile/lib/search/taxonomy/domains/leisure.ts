@@ -88,8 +88,9 @@ export const LEISURE: Domain = {
     en: 'personal styling',
     de: 'Stilberatung',
     kind: 'skill',
-    terms: 'stylist, personal shopper, image consultant, colour analysis, farbberatung, typberatung',
-    problemTerms: 'outfits',
+    terms: `stylist, personal shopper, image consultant, colour analysis, farbberatung, typberatung,
+      wardrobe consultation, personal stylist`,
+    problemTerms: 'outfits, wear, kleiderschrank',
   },
   tailoring: {
     en: 'tailoring',
@@ -97,7 +98,8 @@ export const LEISURE: Domain = {
     isLocal: true,
     terms: `tailor, seamstress, alterations, dressmaker, bespoke suit, schneider, maßanzug, hem, made measure suit,
       alter dress, alter suit, änderungsschneiderei, maßschneider, kleid ändern, hose kürzen, mend clothes,
-      clothing repair, alters clothes, ändert kleidung, näht kleider`,
+      clothing repair, alters clothes, ändert kleidung, näht kleider, dress shortened, dress altered, shorten,
+      kürzen, enger machen`,
     problemTerms: 'suit, anzug, dress, kleid, trousers, hose, zip, reißverschluss, sleeves, ärmel',
   },
   bridalWear: {

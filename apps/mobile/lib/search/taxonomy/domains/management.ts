@@ -39,6 +39,7 @@ export const MANAGEMENT: Domain = {
   interim: {
     en: 'interim management',
     de: 'Interim-Management',
+    kind: 'industry',
     terms: 'interim manager, interim ceo, interimsmanager, interimsmanagement',
   },
   cofounder: {
@@ -108,14 +109,14 @@ export const MANAGEMENT: Domain = {
       admin support, assistenz, virtuelle assistenz, sekretariat, backoffice, bürokraft, büroservice, manage inbox,
       diary management`,
     weakTerms: 'assistant, paperwork, papierkram',
-    problemTerms: 'inbox, calendar, admin, terminplanung, scheduling, emails, email',
+    problemTerms: 'inbox, calendar, admin, terminplanung, scheduling, drowning email, overwhelmed email',
   },
   quality: {
     en: 'quality management',
     de: 'Qualitätsmanagement',
     kind: 'skill',
     terms: `iso 9001, quality assurance, qualitätssicherung, quality control, quality inspection, qualitätskontrolle,
-      qm, iatf`,
+      qm, iatf, quality engineer`,
     weakTerms: 'iso, certification, zertifizierung',
   },
   workSafety: {
@@ -129,7 +130,8 @@ export const MANAGEMENT: Domain = {
     en: 'fire safety',
     de: 'Brandschutz',
     kind: 'skill',
-    terms: 'fire protection, fire extinguisher, smoke detectors, feuerlöscher, rauchmelder, sprinkler',
+    terms: `fire protection, fire extinguisher, smoke detectors, feuerlöscher, rauchmelder, sprinkler, fire risk,
+      fire risk assessment, fire inspection`,
   },
   firstAid: {
     en: 'first aid',
@@ -168,5 +170,11 @@ export const MANAGEMENT: Domain = {
     terms: `lobbying, city council, politician, stadtrat, politik, ministerium, stadtverwaltung, lobbyist,
       policy makers, government relations, bundestag, abgeordnete, public policy`,
     weakTerms: 'government, ministry, municipality, kommune, public sector',
+  },
+  businessAddress: {
+    en: 'business addresses',
+    de: 'Geschäftsadressen',
+    isLocal: true,
+    terms: 'virtual office, registered office, firmenadresse',
   },
 };

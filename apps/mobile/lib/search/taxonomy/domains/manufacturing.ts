@@ -121,7 +121,7 @@ export const MANUFACTURING: Domain = {
     de: 'Kosmetikherstellung',
     parent: 'manufacturing',
     terms: `cosmetic formulation, formulator, cosmetic chemist, formulate skincare, formulate cream,
-      kosmetik herstellen`,
+      kosmetik herstellen, cosmetics testing, safety assessments cosmetics`,
   },
   packaging: {
     en: 'packaging',
@@ -177,7 +177,7 @@ export const MANUFACTURING: Domain = {
     related: ['logistics'],
     terms: `procurement, purchasing, einkauf, lieferkette, sourcing agent, find factories, vet factories,
       supplier audits, factory audits, lieferantensuche, check factories, inspect factories, inspect suppliers,
-      factory inspection`,
+      factory inspection, lieferantenaudit`,
     weakTerms: 'supplier, lieferant, zulieferer, source, einkäufer',
   },
   recycling: {
@@ -193,5 +193,25 @@ export const MANUFACTURING: Domain = {
     de: 'Arbeitskleidung',
     kind: 'object',
     terms: 'uniforms, berufskleidung, protective clothing, schutzausrüstung',
+  },
+  spareParts: { en: 'spare parts', de: 'Ersatzteile', kind: 'object' },
+  cables: {
+    en: 'cable assemblies',
+    de: 'Kabelkonfektion',
+    kind: 'object',
+    terms: 'wire harness, wiring harness, kabelbaum, kabelbäume',
+  },
+  scanning3d: {
+    en: '3D scanning',
+    de: '3D-Scans',
+    related: ['prototyping'],
+    terms: 'reverse engineering, laser scanning',
+  },
+  motors: { en: 'electric motors', de: 'Elektromotoren', kind: 'object', terms: 'antriebstechnik, gearboxes' },
+  racking: {
+    en: 'warehouse racking',
+    de: 'Lagerregale',
+    kind: 'object',
+    terms: 'pallet racking, palettenregale, lagertechnik',
   },
 };

@@ -9,7 +9,7 @@ export const MARKETING: Domain = {
       positioning, werbeagentur, vermarktung, onlinemarketing, positionierung, marketing plan, marketing consultant,
       marketing lead, marketingberatung, marketingkonzept, brand awareness`,
     weakTerms: 'growth, advertising, campaign, visibility, promote, werbung, kampagne, sichtbarkeit, reichweite',
-    problemTerms: 'bekannter, nobody knows',
+    problemTerms: 'bekannter',
   },
   seo: {
     en: 'SEO',
@@ -25,7 +25,7 @@ export const MARKETING: Domain = {
       suchergebnisse, local seo`,
     weakTerms: 'ranking',
     problemTerms: `googling, invisible google, google, googles, searches, search, traffic, website visitors,
-      besucher, finds online, search online, found online`,
+      besucher, finds online, search online, found online, page google, seite google`,
   },
   paidAds: {
     en: 'online advertising',
@@ -38,7 +38,7 @@ export const MARKETING: Domain = {
       user acquisition, anzeigen, werbeanzeigen, anzeigenkampagne, tiktok ads, social ads, social media advertising,
       social media ads, instagram werbung, paid campaigns, ad spend, roas, sea kampagnen, search advertising,
       runs campaigns meta, ad account, ad budget, werbebudget, schaltet anzeigen, schaltet werbung, werbung schalten,
-      cost per click, paid advertising, digital advertising, ppc management, social advertising`,
+      cost per click, paid advertising, digital advertising, ppc management, social advertising, suchmaschinenwerbung`,
     weakTerms: 'sem',
     problemTerms: 'acquisition costs',
   },
@@ -53,7 +53,7 @@ export const MARKETING: Domain = {
       linkedin profile, linkedin presence, social channels, betreut kanäle, grows accounts, short form video,
       content instagram`,
     weakTerms: 'linkedin, facebook, youtube, posting',
-    problemTerms: 'posts, post regularly, posten',
+    problemTerms: 'posts, post regularly, posten, follower',
   },
   influencer: {
     en: 'influencer marketing',
@@ -70,7 +70,7 @@ export const MARKETING: Domain = {
     parent: 'marketing',
     related: ['crm'],
     terms: `e mail marketing, newsletter, mailchimp, klaviyo, marketing automation, email campaigns, mailing,
-      mailing list, email flows, open rates, drip campaign`,
+      mailing list, email flows, open rates, drip campaign, email deliverability`,
   },
   content: {
     en: 'content marketing',
@@ -117,8 +117,9 @@ export const MARKETING: Domain = {
     de: 'Marktforschung',
     kind: 'skill',
     related: ['userResearch'],
-    terms: `market analysis, competitor analysis, surveys, consumer insights, marktanalyse, umfrage,
-      wettbewerbsanalyse, focus groups, customer survey, market study, market sizing, kundenbefragung, marktstudie`,
+    terms: `market analysis, competitor analysis, consumer insights, marktanalyse, umfrage, wettbewerbsanalyse,
+      focus groups, customer survey, market study, market sizing, kundenbefragung, marktstudie`,
+    weakTerms: 'surveys',
   },
   userResearch: {
     en: 'user research',
@@ -144,6 +145,6 @@ export const MARKETING: Domain = {
     related: ['strategy'],
     terms: `price strategy, monetisation, monetization, preisstrategie, preismodell, raise prices, price model,
       preise erhöhen, preiskalkulation`,
-    problemTerms: 'undercharging, prices, preise, price right, stundensatz, day rate',
+    problemTerms: 'undercharging, charge, prices, preise, price right, stundensatz, day rate',
   },
 };

@@ -15,7 +15,7 @@ export const MEDIA: Domain = {
     parent: 'photography',
     terms: `headshot, portrait, portrait photographer, team photos, profile picture, business portraits, porträt,
       bewerbungsfoto, businessfoto, teamfoto, porträtfotograf, linkedin photo, profile photo, staff photos,
-      mitarbeiterfotos, profilbild, profilfoto`,
+      mitarbeiterfotos, profilbild, profilfoto, pressefotos, press photos, press shots`,
     problemTerms: 'photo cv, photo linkedin, foto bewerbung, photos team, pictures team, pictures staff',
   },
   productPhoto: {
@@ -86,14 +86,16 @@ export const MEDIA: Domain = {
       videograf, filmemacher, kameramann, kamerafrau, werbefilm, filmproduktion, corporate film, image film,
       brand film, film production, music video, youtube video, showreel, dreht, filmt, makes films, shoots films,
       shoots videos, dreht filme, dreht videos, kurzfilm, short film, recruiting film, testimonial videos,
-      videography, video marketing, promotional video, product video`,
+      videography, video marketing, promotional video, product video, camera operator, cinematographer, werbevideo,
+      produktvideo`,
     weakTerms: 'film, clip, footage',
   },
   videoEditing: {
     en: 'video editing',
     de: 'Videoschnitt',
     parent: 'video',
-    terms: 'video editor, edit videos, edit footage, colour grading, post production, cutter, videos schneiden',
+    terms: `video editor, edit videos, edit footage, colour grading, post production, cutter, videos schneiden,
+      film editor`,
   },
   weddingVideo: {
     en: 'wedding films',
@@ -111,7 +113,8 @@ export const MEDIA: Domain = {
     en: 'acting',
     de: 'Schauspiel',
     kind: 'object',
-    terms: 'actor, actress, schauspieler, improv, improtheater, theatre, theater, drama, casting director',
+    terms: `actor, actress, schauspieler, improtheater, theatre, theater, drama, casting director, improv theatre,
+      improv class`,
   },
   modelling: {
     en: 'fashion modelling',
@@ -124,7 +127,7 @@ export const MEDIA: Domain = {
     related: ['podcast', 'music'],
     terms: `sound engineer, audio, sound design, recording studio, music producer, audio editing, tontechniker,
       tonstudio, toningenieur, musikproduktion, sound designer, sound effects, mix album, record album, record demo,
-      abmischen, sounddesign`,
+      abmischen, sounddesign, sound mixer, tonmeister, music mixing, sound recordist`,
     weakTerms: 'mixing, mastering',
   },
   composing: {
@@ -153,6 +156,8 @@ export const MEDIA: Domain = {
   mediaDigitising: {
     en: 'digitising old media',
     de: 'Digitalisierung alter Aufnahmen',
-    terms: 'vhs, super 8, digitise tapes, scan slides, dias, videokassetten',
+    terms: `vhs, super 8, digitise tapes, scan slides, dias, videokassetten, cine film, video tapes,
+      film digitisation, digitise film, digitise photos, digitise slides, old tapes, cassettes, filme digitalisieren,
+      old family films`,
   },
 };

@@ -8,7 +8,7 @@ export const MUSIC: Domain = {
     isLocal: true,
     related: ['music'],
     terms: `music teacher, music school, musiklehrer, musikschule, music theory, musikalische früherziehung,
-      learn instrument`,
+      learn instrument, musikpädagoge, musikpädagogin`,
   },
   piano: {
     en: 'piano',
@@ -95,7 +95,8 @@ export const MUSIC: Domain = {
     de: 'DJs',
     isLocal: true,
     related: ['music'],
-    terms: 'dj, deejay, disc jockey, djing, djane, auflegen',
+    terms: `dj, deejay, disc jockey, djing, djane, auflegen, legt partys, legt hochzeiten, legt firmenfeiern,
+      legt platten`,
     problemTerms: 'dance floor, tanzfläche, play music, music party, music wedding',
   },
   musicBusiness: {

@@ -11,7 +11,7 @@ export const PERSONAL_FINANCE: Domain = {
       finanzberater, finanzberatung, vermögensberater, vermögensverwaltung, vermögen, anlageberater, ruhestand,
       honorarberater, finanzplanung, ersparnisse, geld anlegen, invest inheritance, index funds, nest egg,
       private banking, retirement savings, retirement planning, erspartes, sparplan, manages money,
-      manages portfolios, manages wealth, money coach, finanzcoach`,
+      manages portfolios, manages wealth, money coach, finanzcoach, stockbroker, fund manager`,
     weakTerms: 'retirement, depot',
     problemTerms: `inherited, retire, aktien, geerbt, sparen, invest money, inherited money, money lying, savings,
       money sitting, windfall, lump sum, geld konto, anlegen`,

@@ -60,7 +60,8 @@ export const PETS: Domain = {
       animal hospital, tiermediziner, kleintierpraxis, treats animals, treats pets, treats dogs, treats cats,
       behandelt tiere`,
     problemTerms: `limping, vomiting, humpelt, frisst, stopped eating, neutered, kastrieren, sick dog, sick cat,
-      cat ill, katze krank, hund krank, rabbit, kaninchen, lump`,
+      cat ill, katze krank, hund krank, rabbit, kaninchen, lump, vaccinate, impfen, hamster, guinea pig,
+      meerschweinchen`,
   },
   equineVet: {
     en: 'equine medicine',
@@ -106,8 +107,8 @@ export const PETS: Domain = {
     kind: 'object',
     isLocal: true,
     terms: `riding lessons, reitunterricht, ride horses, dressage, show jumping, reitlehrer, reitschule, reitstunden,
-      dressur, reitbeteiligung`,
-    weakTerms: 'horse, pferd, pony',
+      dressur, reitbeteiligung, riding instructor, riding teacher, saddle, learn ride`,
+    weakTerms: 'horse, pferd, pony, ride',
   },
   horseBoarding: {
     en: 'horse boarding',

@@ -99,7 +99,7 @@ export const SOFTWARE: Domain = {
     kind: 'skill',
     related: ['software'],
     terms: `qa, test automation, software tester, softwaretest, testautomatisierung, qa engineer, automated tests,
-      load testing`,
+      load testing, test engineer`,
     problemTerms: 'bugs, buggy, regressions',
   },
   legacySystems: {

@@ -44,6 +44,7 @@ export const TRAVEL: Domain = {
     en: 'holiday rental management',
     de: 'Ferienwohnungsverwaltung',
     related: ['propertyManagement'],
-    terms: 'airbnb management, manages airbnb, co host, short term rental management',
+    terms: `airbnb management, manages airbnb, co host, short term rental management, short term rentals,
+      looks after rentals, manage holiday lets, ferienwohnungen verwalten`,
   },
 };

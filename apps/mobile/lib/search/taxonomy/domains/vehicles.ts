@@ -7,7 +7,7 @@ export const VEHICLES: Domain = {
     kind: 'object',
     isLocal: true,
     terms: `car repair, used car, car dealer, autowerkstatt, autohaus, car, kfz, gebrauchtwagen, neuwagen,
-      elektroauto, electric car, pkw`,
+      elektroauto, electric car, pkw, auto electrician, kfz mechatroniker`,
     weakTerms: `garage, auto, sportwagen, mechanic, mechaniker, porsche, mercedes, bmw, vw, volkswagen, audi, jaguar,
       volvo, toyota`,
     problemTerms: `brakes, gearbox, tüv, clutch, kupplung, bremsen, getriebe, engine, motor, strange noise car,
@@ -26,7 +26,7 @@ export const VEHICLES: Domain = {
     de: 'Karosseriearbeiten',
     isLocal: true,
     related: ['car'],
-    terms: 'body shop, dent, respray, autolackierer, karosserie, delle, lackschaden, hagelschaden',
+    terms: 'body shop, dent, respray, autolackierer, karosserie, delle, lackschaden, hagelschaden, panel beater',
   },
   carDetailing: {
     en: 'car detailing',
@@ -56,7 +56,7 @@ export const VEHICLES: Domain = {
     terms: `bicycle repair, bike mechanic, repairs bikes, fixes bikes, bike shop, fahrradwerkstatt, fahrradladen,
       fix bike, fix bicycle, service bike, fahrrad reparieren, räder reparieren, zweiradmechaniker, flat tyre,
       flat tire`,
-    problemTerms: 'puncture, platten, bike, bicycle, fahrrad, e bike, chain, gears',
+    problemTerms: 'puncture, platten, bike, bicycle, fahrrad, e bike, chain, gears, derailleur, schaltung, spokes',
   },
   cargoBikes: {
     en: 'cargo bikes and e-bikes',
@@ -68,9 +68,9 @@ export const VEHICLES: Domain = {
     en: 'boats',
     de: 'Boote',
     kind: 'object',
-    terms: `boat, yacht, motorboat, houseboat, boatyard, boat builder, bootsbauer, werft, hausboot, boot, sailboat,
+    terms: `boat, yacht, motorboat, houseboat, boatyard, boat builder, bootsbauer, werft, hausboot, sailboat,
       segelboot, yacht delivery, boat delivery, bring boat`,
-    weakTerms: 'hull',
+    weakTerms: 'boot, hull',
   },
   trailers: { en: 'trailers', de: 'Anhänger', kind: 'object', terms: 'horsebox, pferdeanhänger' },
   drivingLessons: {

@@ -9,8 +9,8 @@ export const WRITING: Domain = {
     terms: `copywriter, website copy, web copy, website texts, slogans, sales copy, texter, werbetexter, texten,
       webtexte, websitetexte, writes copy, tagline, product descriptions, ux writing, wording, produkttexte,
       schreibt texte, rewrite website, texte website, texte webseite, text homepage, words website,
-      write landing pages, write emails, write websites, write ads, write newsletters, writes slogans,
-      schreibt webseiten, wordsmith, content writing`,
+      write landing pages, write emails, write websites, write ads, writes slogans, schreibt webseiten, wordsmith,
+      content writing`,
     weakTerms: 'copy, texts, writer, writing, write, texte',
     problemTerms: 'words, good words, formulieren',
   },
@@ -25,7 +25,8 @@ export const WRITING: Domain = {
   speechwriting: {
     en: 'speechwriting',
     de: 'Redenschreiben',
-    terms: 'speechwriter, write speech, wedding speech, redenschreiber, rede schreiben',
+    terms: `speechwriter, write speech, wedding speech, redenschreiber, rede schreiben, speech writer, write toast,
+      wedding toast, hochzeitsrede, speech wedding`,
   },
   editing: {
     en: 'editing and proofreading',
@@ -70,13 +71,13 @@ export const WRITING: Domain = {
   interpreting: {
     en: 'interpreting',
     de: 'Dolmetschen',
-    related: ['translation'],
     terms: 'interpreter, interprets, dolmetscher, dolmetscht, simultaneous interpreting',
   },
   signLanguage: {
     en: 'sign language',
     de: 'Gebärdensprache',
     kind: 'skill',
+    parent: 'interpreting',
     terms: `sign language interpreter, sign language interpreting, gebärdensprachdolmetscher,
       interpret sign language, dolmetscht gebärdensprache`,
     problemTerms: 'deaf, gehörlos',
@@ -111,7 +112,7 @@ export const WRITING: Domain = {
       pitches journalists, gets press, pr agentur, pr agency, media outreach, press relations, press work`,
     weakTerms: 'communications, media, medien, news',
     problemTerms: `schlagzeilen, shitstorm, headlines, newspaper, zeitung, journalists write, journalists,
-      journalisten, coverage, featured, interviews, bad press`,
+      journalisten, coverage, featured, bad press`,
   },
   internalCommunication: {
     en: 'internal communication',
