@@ -2,7 +2,7 @@ import MiniSearch from 'minisearch';
 
 import type { ContactEntry } from '@/lib/search/contactRecords';
 
-export type BaselineDocument = { id: string; text: string };
+type BaselineDocument = { id: string; text: string };
 
 /** MiniSearch with its default analysis, and prefix and fuzzy search on. */
 export function createBaseline(documents: readonly BaselineDocument[]): MiniSearch<BaselineDocument> {

@@ -12,7 +12,7 @@ export type ContactEntry = { contact: Contact; notes: readonly Note[]; needs: re
 type Source = Contact | Note | Need;
 
 /** One text of a contact, as the indexes hold it. */
-export type Document = { source: Source; field: Field; words: readonly Word[]; need: IndexedNeed | undefined };
+type Document = { source: Source; field: Field; words: readonly Word[]; need: IndexedNeed | undefined };
 
 export type ContactRecord = { contact: Contact; phoneDigits: string; documents: readonly Document[] };
 

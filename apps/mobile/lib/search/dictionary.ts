@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { getOrCreate } from './collections';
 
-export type Correction = { key: string; distance: number };
+type Correction = { key: string; distance: number };
 
 /** A set of word keys with prefix and edit-distance lookup. */
 export type Dictionary = {

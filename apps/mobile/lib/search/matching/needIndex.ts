@@ -8,9 +8,9 @@ import { scoreMatch } from './scoring';
 
 /** An active need, or a contact's role, which is an offer without `needId`. */
 export type IndexedNeed = { needId: string | null; contactId: string; kind: NeedKind; meaning: Meaning };
-export type ScoredNeed = { need: IndexedNeed; score: number };
+type ScoredNeed = { need: IndexedNeed; score: number };
 
-export type NeedQuery = {
+type NeedQuery = {
   meaning: Meaning;
   /** The kind of the needs to find. */
   kind: NeedKind;

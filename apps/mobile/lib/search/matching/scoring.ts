@@ -14,8 +14,8 @@ const CONFLICT_FACTOR = 0.6;
 const MIN_OVERLAP = 0.5;
 const MAX_OVERLAP_SCORE = 0.9;
 
-export type ConceptPair = { seek: WeightedConcept; offer: WeightedConcept; score: number };
-export type GetIdf = (stem: string) => number;
+type ConceptPair = { seek: WeightedConcept; offer: WeightedConcept; score: number };
+type GetIdf = (stem: string) => number;
 
 export function findBestConceptPair(seek: Meaning, offer: Meaning): ConceptPair | undefined {
   let best: ConceptPair | undefined;

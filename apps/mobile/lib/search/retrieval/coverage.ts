@@ -15,7 +15,7 @@ const ABSENT_WORD_WEIGHT = 0.65;
 /** Contacts are collected from the rarest words until there are this many. Commoner words only add to their scores. */
 const MAX_CONTACT_COUNT = 250;
 
-export type Coverage = {
+type Coverage = {
   /** The contacts that have the rarest words. */
   findContactIds(isEligible: (contactId: string) => boolean): string[];
   /** The IDF-weighted share of the words that the contact has, from 0 to 1. */

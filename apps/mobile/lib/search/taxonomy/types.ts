@@ -6,7 +6,7 @@ import type { Locale } from '@/lib/api/types';
  * - `object`: a thing or pastime. The service type (teach, repair, supply) decides what is meant.
  * - `industry`: a sector or occasion, which mostly describes the audience of another concept.
  */
-export type ConceptKind = 'service' | 'skill' | 'object' | 'industry';
+type ConceptKind = 'service' | 'skill' | 'object' | 'industry';
 
 /** Term lists are comma-separated and hold English and German terms. Inflections need no entry of their own. */
 export type ConceptDefinition = {
