@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs/toolkit',
-  '@orama',
   'vcard-creator',
 ];
 
