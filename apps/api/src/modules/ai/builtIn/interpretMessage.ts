@@ -3,16 +3,18 @@ import { findBirthdayClause } from './extraction/birthday';
 import { splitClauses } from './extraction/clauses';
 import { findName } from './extraction/name';
 import { isFirstName } from './extraction/nameCandidates';
-import { parseNote } from './extraction/note';
+import { type Note, parseNote, type Span } from './extraction/note';
 import { findTaskClauses } from './extraction/task';
 import { mergeFollowUp } from './followUp';
-import { isBoundary, skipTokens, type Token, tokenizeText } from './text/tokens';
+import { isBoundary, isCapitalized, skipTokens, type Token, tokenizeText } from './text/tokens';
+import { CLAUSE_CUES } from './vocabulary/clauseCues';
 import { AUXILIARIES, PREPOSITIONS } from './vocabulary/grammar';
 import {
   MEETING_CUES,
   OWNER_SUBJECTS,
   POLITE_OPENERS,
   QUESTION_OPENERS,
+  REMINDER_COMMANDS,
   SAVE_COMMAND_LINKS,
   SAVE_COMMANDS,
   SEEKER_CUES,
@@ -20,18 +22,33 @@ import {
 } from './vocabulary/messageCues';
 
 const MAX_KEYWORD_COUNT = 2;
+/** "I just met…" */
+const MAX_MEETING_CUE_INDEX = 2;
 
-/** True when the text says something about a person, as opposed to listing keywords such as "Lena Berlin". */
+/** In a message, an unknown first word is no name: "Half the sockets are dead". */
+function findCertainName(note: Note): Span | undefined {
+  const name = findName(note);
+  if (!name) return undefined;
+  const next = note.tokens[name.end];
+  const isMarked = note.isCased && isCapitalized(note.tokens[name.end - 1]) && name.end > 1;
+  const isSubject =
+    name.start === 0 && (next?.key === "'s" || CLAUSE_CUES.matchAt(note.tokens, name.end) !== undefined);
+  return isFirstName(note, name.start) || isMarked || isSubject ? name : undefined;
+}
+
+/** True when the text says something about a person, as opposed to keywords or the owner's own problem. */
 function isStatement(text: string): boolean {
   const note = parseNote(text);
-  const name = findName(note);
-  if (findTaskClauses(note, name).length > 0 || findBirthdayClause(note, 'UTC')) return true;
+  const name = findCertainName(note);
+  const tasks = findTaskClauses(note, name);
+  if (tasks.some((task) => name || task.kind !== 'other') || findBirthdayClause(note, 'UTC')) return true;
 
   const clauses = splitClauses(note, name, []);
-  if (!name) return clauses[0]?.kind === 'contactSubject' || MEETING_CUES.matchAt(note.tokens, 0) !== undefined;
+  const isMeeting = MEETING_CUES.matchAll(note.tokens).some((cue) => name || cue.start <= MAX_MEETING_CUE_INDEX);
+  if (!name) return isMeeting || clauses[0]?.kind === 'contactSubject';
   const hasPredicate = clauses.some((clause) => clause.kind !== 'plain' && clause.end > clause.bodyStart);
   const hasCopula = note.tokens.slice(name.end, -1).some((token) => AUXILIARIES.hasWord(token) && token.key !== "'s");
-  return hasPredicate || hasCopula || MEETING_CUES.matchAll(note.tokens).length > 0;
+  return isMeeting || hasPredicate || hasCopula;
 }
 
 /** Returns the text to record, or undefined when the message is a search. */
@@ -53,7 +70,8 @@ function findTextToSave(text: string, tokens: Token[]): string | undefined {
   // "Remember to call Lena" needs its command to remain a task.
   if (command && content) return content.key === 'to' ? text : text.slice(content.start);
   const isQuestion = start === 0 && text.endsWith('?');
-  return !isQuestion && isStatement(text) ? text : undefined;
+  const isReminder = REMINDER_COMMANDS.matchAt(tokens, start) !== undefined;
+  return isReminder || (!isQuestion && isStatement(text)) ? text : undefined;
 }
 
 /** "Who needs a designer?" asks for seekers; "I need a designer" and "who helps with hiring?" do not. */

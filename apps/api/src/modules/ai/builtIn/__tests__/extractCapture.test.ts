@@ -15,6 +15,8 @@ describe('name', () => {
   it.each([
     ['drops honorifics', 'Prof. Dr. Ulla Sandmann lehrt Physik', 'Ulla Sandmann'],
     ['keeps particles', 'Met Joris van der Berg today', 'Joris van der Berg'],
+    ['ends before a company', 'Frau Özkan von der Sparkasse berät Gründer', 'Özkan'],
+    ['keeps a particle after a middle name', 'Met Anna Friederike von Arnstedt', 'Anna Friederike von Arnstedt'],
     ['capitalizes dictation', "um so i met niall o'shea he needs a van", "Niall O'Shea"],
     ['skips the introducer', 'Rachel introduced me to Zebulon Pike', 'Zebulon Pike'],
     ['skips a possessor', "Dave's accountant, Lorna Pick, lives in York", 'Lorna Pick'],

@@ -98,7 +98,9 @@ function skipParticles(note: Note, index: number, partCount: number): number {
   const isPatronymic = tokens[index]?.key === 'bin' && isFirstName(note, surnameIndex);
   if (isPatronymic || !AMBIGUOUS_PARTICLES.hasWord(tokens[index])) return surnameIndex;
 
-  const hasSurname = partCount > 1 || (HONORIFICS.hasWord(tokens[index - 2]) && !isFirstName(note, index - 1));
+  const hasSurname =
+    (partCount > 1 && !isFirstName(note, index - 1)) ||
+    (HONORIFICS.hasWord(tokens[index - 2]) && !isFirstName(note, index - 1));
   const isCompany = tokens.slice(surnameIndex, surnameIndex + 2).some((token) => COMPANY_SUFFIXES.hasWord(token));
   const isArticle = !note.isCased && DETERMINERS.hasWord(tokens[surnameIndex - 1]);
   return hasSurname || isCompany || isArticle ? index : surnameIndex;

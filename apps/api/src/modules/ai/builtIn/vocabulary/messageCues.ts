@@ -10,6 +10,9 @@ export const SAVE_COMMANDS = definePhrases(`
   keep in mind that, new contact, fyi, merk|merke dir, merk|merke dir dass, notier|notiere, notier|notiere dir, notiz
   speicher|speichere, schreib auf, halt|halte fest, neuer kontakt`);
 
+/** These stay in the note, where they mark the task. */
+export const REMINDER_COMMANDS = definePhrases('remind me, reminder, todo, erinnere|erinner mich, erinnerung');
+
 export const SAVE_COMMAND_LINKS = definePhrases(':, that, dass, bitte, please');
 
 export const QUESTION_OPENERS = definePhrases(`
