@@ -16,6 +16,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -1,3 +1,6 @@
+/** iOS keeps no more pending notifications than this. */
+export const MAX_PENDING_REMINDERS = 64;
+
 export type ReminderTarget = { type: 'task'; taskId: string } | { type: 'contact'; contactId: string };
 
 export interface Reminder {

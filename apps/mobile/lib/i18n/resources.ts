@@ -10,6 +10,7 @@ import deHome from './locales/de/home';
 import deImport from './locales/de/import';
 import deIntros from './locales/de/intros';
 import deOwnKey from './locales/de/ownKey';
+import deReminders from './locales/de/reminders';
 import deScan from './locales/de/scan';
 import deSettings from './locales/de/settings';
 import deShell from './locales/de/shell';
@@ -27,6 +28,7 @@ import enHome from './locales/en/home';
 import enImport from './locales/en/import';
 import enIntros from './locales/en/intros';
 import enOwnKey from './locales/en/ownKey';
+import enReminders from './locales/en/reminders';
 import enScan from './locales/en/scan';
 import enSettings from './locales/en/settings';
 import enShell from './locales/en/shell';
@@ -47,6 +49,7 @@ export const resources = {
     import: enImport,
     intros: enIntros,
     ownKey: enOwnKey,
+    reminders: enReminders,
     scan: enScan,
     settings: enSettings,
     shell: enShell,
@@ -66,6 +69,7 @@ export const resources = {
     import: deImport,
     intros: deIntros,
     ownKey: deOwnKey,
+    reminders: deReminders,
     scan: deScan,
     settings: deSettings,
     shell: deShell,

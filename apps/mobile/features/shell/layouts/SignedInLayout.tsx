@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheetProvider } from '@/features/capture/components/ConfirmSheetProvider';
 import { useIntroMatching } from '@/features/intros/hooks/useIntroMatching';
+import { ReminderHost } from '@/features/reminders/components/ReminderHost';
 
 import { useStackOptions } from '../hooks/useStackOptions';
 
@@ -15,6 +16,7 @@ export function SignedInLayout(): ReactElement {
   return (
     <ConfirmSheetProvider>
       <Stack screenOptions={useStackOptions()} />
+      <ReminderHost />
     </ConfirmSheetProvider>
   );
 }

@@ -1,11 +1,15 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationPermission, PushService, Reminder, ReminderTarget } from '../pushService';
+import {
+  MAX_PENDING_REMINDERS,
+  type NotificationPermission,
+  type PushService,
+  type Reminder,
+  type ReminderTarget,
+} from '../pushService';
 
 const CHANNEL_ID = 'reminders';
-/** iOS keeps no more pending notifications than this. */
-const MAX_PENDING_REMINDERS = 64;
 
 /** Android 13 reports the status `denied` before the first request, so `canAskAgain` decides. */
 function convertPermission({

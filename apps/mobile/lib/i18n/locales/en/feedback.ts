@@ -1,4 +1,27 @@
 export default {
+  title: 'Feedback',
   question: 'What should work better?',
   invitation: 'Tell us',
+  hint: 'Type it or say it. It doesn’t need to be polished.',
+  label: 'Your feedback',
+  placeholder: 'An idea, a problem, something you miss…',
+  required: 'Write or say something first.',
+  improve: 'Improve',
+  improving: 'Improving…',
+  improveHint: 'Improve suggests clearer wording with AI. You choose what is sent.',
+  improveFailed: '{{reason}}. You can still send your own words.',
+  send: 'Send feedback',
+  choice: {
+    title: 'Which should we send?',
+    hint: 'Pick one. You can still edit it.',
+    original: 'Your words',
+    suggestion: 'Suggested',
+  },
+  thanks: {
+    title: 'Thank you',
+    sending: 'Your feedback is on its way.',
+    sent: 'Your feedback has reached us.',
+    offline: 'Your feedback is saved and will be sent when you are back online.',
+    delayed: 'Your feedback is saved and will be sent as soon as Wellmet can sync again.',
+  },
 } as const;
