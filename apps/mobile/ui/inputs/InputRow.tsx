@@ -32,7 +32,7 @@ export function InputRow({
     <View style={styles.container}>
       <View style={styles.row}>
         {icon && <LineIcon icon={icon} />}
-        <View style={styles.content}>
+        <View style={[styles.content, !trailingControl && styles.trailingInset]}>
           <View aria-hidden style={styles.overline}>
             {overline ?? (
               <AppText variant="caption" tone="mutedForeground">
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1 },
+  trailingInset: { paddingRight: spacing.md },
   overline: { paddingTop: spacing.sm, pointerEvents: 'none' },
   // The input extends under the label, so that a tap on the label focuses it.
   input: {
