@@ -64,21 +64,41 @@ test('a person is created, described, found, edited and deleted', async ({ app, 
   });
 });
 
-test('scrubbing the index scrolls to the letter under the finger', async ({ app, page }) => {
-  const names = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>
-    Array.from({ length: 15 }, (_, index) => `${letter}ina ${index + 10}`),
-  );
-  await app.seedRecords(...names.map((name) => buildCreateOperation('contact', buildContact({ name }))));
-  await app.open('/contacts');
-  const index = page.getByLabel('Jump to a letter');
+test.describe('a long list', () => {
+  async function scrubToLetter(page, letter) {
+    const index = page.getByLabel('Jump to a letter');
+    await index.hover({ position: { x: 14, y: 4 } });
+    await page.mouse.down();
+    const { x, y, height } = await index.getByText(letter).boundingBox();
+    await page.mouse.move(x, y + height / 2, { steps: 5 });
+    await page.mouse.up();
+  }
 
-  await index.hover({ position: { x: 14, y: 4 } });
-  await page.mouse.down();
-  const { x, y, height } = await index.getByText('T').boundingBox();
-  await page.mouse.move(x, y + height / 2, { steps: 5 });
-  await page.mouse.up();
+  test.beforeEach(async ({ app }) => {
+    for (const letter of 'ABCDEFGHIJKLMNOPQRSTUVWXYZ') {
+      const contacts = Array.from({ length: 70 }, (_, index) => buildContact({ name: `${letter}ina ${index + 10}` }));
+      await app.seedRecords(...contacts.map((contact) => buildCreateOperation('contact', contact)));
+    }
+    await app.open('/contacts');
+  });
 
-  await expect(page.getByText('Tina 10')).toBeInViewport();
+  test('scrolls to the letter under the finger', async ({ page }) => {
+    await expect(page.getByPlaceholder('Search 1,820 people')).toBeVisible();
+
+    await scrubToLetter(page, 'T');
+
+    await expect(page.getByText('Tina 10')).toBeInViewport();
+  });
+
+  test('keeps its position while a person is open', async ({ page }) => {
+    await expect(page.getByPlaceholder('Search 1,820 people')).toBeVisible();
+    await scrubToLetter(page, 'T');
+
+    await page.getByText('Tina 10').click();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByText('Tina 11')).toBeInViewport();
+  });
 });
 
 test.describe('in Los Angeles', () => {

@@ -25,6 +25,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone keeps a covered screen laid out. Without a layout, rows measure 0 and FlashList renders them all. */
+      #root [style*='display: none']:is([aria-hidden='true'], [hidden]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
