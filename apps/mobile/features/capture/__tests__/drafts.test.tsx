@@ -161,7 +161,7 @@ describe('automatic opening', () => {
     ['has unsent text', (app) => app.enterText('Who did you meet?', 'Met')],
     ['dictates', (app) => app.pressButton('Dictate')],
     ['has another sheet open', (app) => app.pressButton('Draft actions')],
-    ['is on another tab', async (app) => app.user.press(await screen.findByLabelText(/^Contacts/))],
+    ['is on another tab', async (app) => app.user.press(await screen.findByText('Contacts'))],
   ])('waits while the user %s', async (_activity, startActivity) => {
     const app = await renderWithDrafts([STORED_DRAFT], { fakeSettings: { isOnline: false, dictationScript: [] } });
     await startActivity(app);

@@ -1,6 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getShortName } from '@/features/contacts/model/names';
 import { useSave } from '@/features/sync/hooks/useSave';
 import { saveDraft } from '@/lib/store/drafts';
 import type { Draft } from '@/lib/store/slices/outbox';
@@ -24,7 +25,7 @@ export function useOutcomeToasts(): OutcomeToasts {
       const contactPath = `/contact/${contactId}` as const;
       const action = { label: t('viewContact'), onPress: () => router.push(contactPath) };
       showToast({
-        message: t('saved', { name }),
+        message: t('saved', { name: getShortName(name) }),
         action: pathname === contactPath ? undefined : action,
         isScreenOnly: true,
       });
