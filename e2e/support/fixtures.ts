@@ -10,7 +10,8 @@ const LARGE_TEXT_SCALE = 1.5;
 /** Stands in for the phone's text size setting, which a browser lacks. */
 function scaleText(scale) {
   const scaledRules = (globalThis.scaledRules ??= new WeakSet());
-  for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+  const sheetRules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const rule of [...sheetRules, ...document.querySelectorAll('[style]')]) {
     if (!rule.style || scaledRules.has(rule)) continue;
     scaledRules.add(rule);
     for (const name of ['fontSize', 'lineHeight']) {

@@ -5,7 +5,7 @@ import { renderApp } from '@/test/renderApp';
 it('opens the tabs for a signed-in user', async () => {
   await renderApp();
 
-  expect(await screen.findByLabelText(/^Assistant/)).toBeOnTheScreen();
+  expect(await screen.findByText('Assistant')).toBeOnTheScreen();
 });
 
 it('offers a way out of an unknown link', async () => {
@@ -23,5 +23,5 @@ it('recovers from unreadable storage on retry', async () => {
 
   await user.press(retryButton);
 
-  expect(await screen.findByLabelText(/^Assistant/)).toBeOnTheScreen();
+  expect(await screen.findByText('Assistant')).toBeOnTheScreen();
 });

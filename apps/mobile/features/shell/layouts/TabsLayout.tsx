@@ -58,7 +58,7 @@ export function TabsLayout(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   scene: { backgroundColor: colors.background },
-  bar: { backgroundColor: colors.cardBackground, borderTopColor: colors.divider, elevation: 0 },
+  bar: { backgroundColor: colors.cardBackground, borderColor: colors.divider, elevation: 0 },
   badge: {
     fontFamily: typography.tiny.fontFamily,
     backgroundColor: colors.destructive,
