@@ -10,6 +10,7 @@ export function createFakeAddressBook(controls: FakeControls): AddressBook {
 
   return {
     requestAccess: async () => controls.addressBookAccess,
+    getAccess: async () => controls.addressBookAccess,
     async extendLimitedAccess() {
       sharedEntryCount += LIMITED_ACCESS_STEP;
     },

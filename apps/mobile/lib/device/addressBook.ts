@@ -16,6 +16,8 @@ export interface AddressBookEntry {
 
 export interface AddressBook {
   requestAccess(): Promise<AddressBookAccess>;
+  /** Never prompts. On Android a prompt causes a foreground event, so a foreground handler must not request. */
+  getAccess(): Promise<AddressBookAccess>;
   /** Lets the user share more entries under `limited` access. */
   extendLimitedAccess(): Promise<void>;
   listEntries(): Promise<AddressBookEntry[]>;

@@ -2,14 +2,14 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { LIMITS } from '@/lib/limits';
 
-import { outboxActions, type OutboxState } from './slices/outbox';
+import { outboxActions } from './slices/outbox';
 import type { AppThunk } from './types';
 
 /** The outbox holds as much as the phone can store in one value. It shrinks when the queue syncs. */
 export class OutboxFullError extends Error {}
 
 /** redux-persist stores JSON inside a JSON string. */
-export function measureStoredBytes(value: OutboxState | UnknownAction): number {
+export function measureStoredBytes(value: object): number {
   return new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
 }
 

@@ -15,6 +15,8 @@ const schemeIndependentColors = {
   qrBackground: '#FFFFFF',
   qrForeground: '#10201E',
   switchThumb: '#FFFFFF',
+  /** On a dimmed photo. */
+  cropHandle: '#6FD6C6',
 };
 
 const lightColors = {

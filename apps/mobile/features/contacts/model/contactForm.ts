@@ -12,7 +12,7 @@ const MIN_BIRTH_YEAR = 1900;
 export type ListFieldName = 'phones' | 'emails';
 export type TextFieldName = Exclude<keyof ContactDetails, 'birthday'>;
 
-function isValidBirthday(birthday: Birthday | null, now: Date): boolean {
+export function isValidBirthday(birthday: Birthday | null, now: Date): boolean {
   if (birthday?.year === undefined) return true;
   return birthday.year >= MIN_BIRTH_YEAR && convertBirthdayToDate(birthday).setHours(0) <= now.getTime();
 }

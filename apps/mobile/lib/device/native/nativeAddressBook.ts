@@ -1,13 +1,15 @@
 import {
   Contact,
   ContactField,
+  getPermissionsAsync,
   requestPermissionsAsync,
   type ContactDate,
+  type ContactsPermissionResponse,
   type PartialContactDetails,
 } from 'expo-contacts';
 import { Platform } from 'react-native';
 
-import type { AddressBook, AddressBookEntry } from '../addressBook';
+import type { AddressBook, AddressBookAccess, AddressBookEntry } from '../addressBook';
 import { ensureInstallationId } from './installation';
 
 const PAGE_SIZE = 500;
@@ -64,12 +66,14 @@ async function readBirthDate(contact: Contact): Promise<ContactDate | null | und
   return dates.find(({ label }) => label === 'birthday')?.date;
 }
 
+function convertPermission({ granted, accessPrivileges }: ContactsPermissionResponse): AddressBookAccess {
+  if (!granted) return 'denied';
+  return accessPrivileges === 'limited' ? 'limited' : 'granted';
+}
+
 export const nativeAddressBook: AddressBook = {
-  async requestAccess() {
-    const { granted, accessPrivileges } = await requestPermissionsAsync();
-    if (!granted) return 'denied';
-    return accessPrivileges === 'limited' ? 'limited' : 'granted';
-  },
+  requestAccess: async () => convertPermission(await requestPermissionsAsync()),
+  getAccess: async () => convertPermission(await getPermissionsAsync()),
 
   async extendLimitedAccess() {
     await Contact.presentAccessPicker();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { requestPermissionsAsync } from 'expo-contacts';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
 import { nativeAddressBook } from '../nativeAddressBook';
 
@@ -33,7 +33,12 @@ jest.mock('expo-contacts', () => {
     }
   }
 
-  return { ContactField: { DATES: 'dates' }, Contact, requestPermissionsAsync: jest.fn() };
+  return {
+    ContactField: { DATES: 'dates' },
+    Contact,
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+  };
 });
 
 function listEntries(people) {
@@ -54,6 +59,14 @@ it.each([
   requestPermissionsAsync.mockResolvedValue(permission);
 
   expect(await nativeAddressBook.requestAccess()).toBe(expected);
+});
+
+it('reads the access without a prompt', async () => {
+  requestPermissionsAsync.mockClear();
+  getPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await nativeAddressBook.getAccess()).toBe('denied');
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('lists the entries of every page', async () => {
