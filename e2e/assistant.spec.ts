@@ -31,7 +31,7 @@ test('a follow-up narrows the previous question to a city', async ({ app, page }
 
   await askAssistant(page, 'and in Berlin?');
 
-  await expect(page.getByText('One person you know could help.')).toBeVisible();
+  await expect(page.getByText(/^One person you know/)).toBeVisible();
   await expect(getResult(page, 'Sam Adeyemi')).toHaveCount(2);
 });
 

@@ -41,7 +41,10 @@ test('all suggestions', async ({ app, page, translate, saveScreenshot }) => {
   await saveScreenshot('intros-composer-long');
 
   await getButton('common:close').click();
-  await page.getByRole('button', { name: translate('intros:later'), exact: true }).last().click();
+  await page
+    .getByRole('button', { name: translate('intros:later'), exact: true })
+    .last()
+    .click();
   await saveScreenshot('intros-all');
 
   await getButton('common:back').click();

@@ -23,7 +23,7 @@ describe('extractExcerpt', () => {
 
   it('cuts a long text between words around the match', () => {
     expect(extractExcerpt(`${FILLER}She owns a sailboat. ${FILLER}`, ['sailboat'], 48)).toBe(
-      '… She owns a sailboat. We talked about the …',
+      '…She owns a sailboat. We talked about the…',
     );
   });
 
@@ -34,7 +34,7 @@ describe('extractExcerpt', () => {
   });
 
   it('splits no emoji', () => {
-    expect(extractExcerpt('🙂'.repeat(50), [], 5)).toBe('🙂🙂 …');
+    expect(extractExcerpt('🙂'.repeat(50), [], 5)).toBe('🙂🙂…');
   });
 });
 
@@ -48,7 +48,7 @@ describe('getReason', () => {
   });
 
   it.each([null, 'Tax advisor.'])('describes the contact when the reason is %j', (reason) => {
-    const match = buildMatch(reason, { role: 'Partner', company: 'Kraus & Co', homeCity: 'Leipzig' });
+    const match = buildMatch(reason, { role: 'partner', company: 'Kraus & Co', homeCity: 'Leipzig' });
 
     expect(getReason(match, 'en')).toBe('Partner at Kraus & Co · Lives in Leipzig');
   });

@@ -36,7 +36,7 @@ function normalizeWords(text: string): string {
 
 function describeContact({ contact, sentence }: Match, locale: Locale): string {
   const { role, company, homeCity, familyLocation } = contact;
-  return [
+  const description = [
     role && company ? i18n.t('assistant:reason.work', { lng: locale, role, company }) : (role ?? company),
     homeCity && i18n.t('assistant:reason.homeCity', { lng: locale, homeCity }),
     // Without a sentence, one of these fields is what matched.
@@ -44,6 +44,7 @@ function describeContact({ contact, sentence }: Match, locale: Locale): string {
   ]
     .filter(Boolean)
     .join(' · ');
+  return description.charAt(0).toUpperCase() + description.slice(1);
 }
 
 /** The route's reason, or else one from the contact's fields. Neither is used if it only repeats the quote. */

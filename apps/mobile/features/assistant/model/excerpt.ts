@@ -24,8 +24,8 @@ export function extractExcerpt(text: string, words: readonly string[], maxLength
   const end = start + maxLength;
 
   let excerpt = text.slice(start, end);
-  if (start > 0) excerpt = `… ${excerpt.replace(/^\S*\s+/, '')}`;
-  if (end < text.length) excerpt = `${excerpt.replace(/\s+\S*$/, '')} …`;
+  if (start > 0) excerpt = `…${excerpt.replace(/^\S*\s+/, '')}`;
+  if (end < text.length) excerpt = `${excerpt.replace(/\s+\S*$/, '')}…`;
   // Text without spaces is cut anywhere, also inside a surrogate pair.
   return cleanText(excerpt);
 }

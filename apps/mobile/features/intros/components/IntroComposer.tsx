@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { gap: spacing.xs },
   avatars: { flexDirection: 'row', justifyContent: 'center' },
   avatarRing: {
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: -spacing.xs - spacing.xxs,
     padding: spacing.xxs,
     borderRadius: radii.full,
     backgroundColor: colors.background,

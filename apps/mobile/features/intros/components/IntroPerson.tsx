@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import type { Contact, Need } from '@/lib/api/types';
 import type { TextRange } from '@/lib/search/highlights';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { sizes, spacing } from '@/lib/theme/metrics';
+import { useTheme } from '@/lib/theme/ThemeProvider';
 import { PressTarget } from '@/ui/controls/PressTarget';
 import { Avatar } from '@/ui/graphics/Avatar';
 import { AppText } from '@/ui/text/AppText';
@@ -22,13 +23,31 @@ interface IntroPersonProps {
   hasConnector?: boolean;
 }
 
+/** Drawn as SVG, because iOS cannot dot a single border. */
+function Connector(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.connector}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Line
+          x1="50%"
+          x2="50%"
+          y2="100%"
+          stroke={colors.controlOutline}
+          strokeWidth={sizes.border.thick}
+          strokeDasharray={[sizes.border.thick, sizes.border.thick]}
+        />
+      </Svg>
+    </View>
+  );
+}
+
 export function IntroPerson({ contact, need, ranges, hasConnector }: IntroPersonProps): ReactElement {
-  const styles = useStyles();
   return (
     <PressTarget role="link" onPress={() => router.push(`/contact/${contact.id}`)} style={styles.person}>
       <View style={styles.rail}>
         <Avatar id={contact.id} name={contact.name} />
-        {hasConnector && <View style={styles.connector} />}
+        {hasConnector && <Connector />}
       </View>
       <View style={styles.text}>
         <View style={styles.heading}>
@@ -47,18 +66,11 @@ export function IntroPerson({ contact, need, ranges, hasConnector }: IntroPerson
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   person: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center' },
-  connector: {
-    flexGrow: 1,
-    marginVertical: spacing.xs,
-    // iOS draws a dotted border only when all four sides have one.
-    borderWidth: sizes.border.thin,
-    borderStyle: 'dotted',
-    borderColor: colors.controlOutline,
-  },
+  connector: { flexGrow: 1, width: sizes.border.thick, marginVertical: spacing.xs },
   text: { flex: 1, gap: spacing.xxs, paddingBottom: spacing.lg },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1 },
-}));
+});

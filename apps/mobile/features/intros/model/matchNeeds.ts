@@ -1,6 +1,7 @@
 import type { IntroSuggestion, Operation } from '@/lib/api/types';
 import { LIMITS } from '@/lib/limits';
 import type { RecordSet } from '@/lib/records/recordSet';
+import { getOrCreate } from '@/lib/search/collections';
 import type { NeedMatch, SearchIndex } from '@/lib/search/searchIndex';
 import { saveChanges } from '@/lib/store/changes';
 import { updateSearchIndex } from '@/lib/store/search';
@@ -67,10 +68,18 @@ async function findReplacements(
     .filter(({ seekNeedId, offerNeedId }) => changedNeedIds.has(seekNeedId) || changedNeedIds.has(offerNeedId))
     .filter(isOpenSuggestion);
 
+  function findContactMatches(contactId: string): Map<string, NeedMatch> {
+    const needs = records.childrenByContactId.get(contactId)?.need ?? [];
+    return pickBestMatches(needs.flatMap((need) => index.findNeedMatches(need.id, Infinity)));
+  }
+
+  const matchesByContactId = new Map<string, Map<string, NeedMatch>>();
   const replacements = new Map<string, NeedMatch | undefined>();
-  await processInSlices(affectedSuggestions, ({ id, firstContactId }) => {
-    const needs = records.childrenByContactId.get(firstContactId)?.need ?? [];
-    replacements.set(id, pickBestMatches(needs.flatMap((need) => index.findNeedMatches(need.id, Infinity))).get(id));
+  await processInSlices(affectedSuggestions, ({ id, firstContactId, secondContactId, seekNeedId, offerNeedId }) => {
+    // One search from the changed need's contact serves all its pairs. A deleted need no longer names that contact.
+    const otherNeed = records.need.get(changedNeedIds.has(seekNeedId) ? offerNeedId : seekNeedId);
+    const contactId = otherNeed?.contactId === firstContactId ? secondContactId : firstContactId;
+    replacements.set(id, getOrCreate(matchesByContactId, contactId, () => findContactMatches(contactId)).get(id));
   });
   return replacements;
 }
