@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AssistantMessage } from '@/lib/api/types';
@@ -8,6 +8,9 @@ import { spacing } from '@/lib/theme/metrics';
 import type { PendingExchange } from '../hooks/useConversation';
 import { MessageItem, UserBubble } from './MessageItem';
 import { PendingReply } from './PendingReply';
+
+/** The space above a reply that shows the last lines of its question. */
+const QUESTION_PREVIEW_HEIGHT = 80;
 
 interface MessageListProps {
   history: AssistantMessage[];
@@ -31,12 +34,15 @@ function listItems(history: AssistantMessage[], exchange: PendingExchange | null
 export function MessageList({ history, pendingExchange, onRetry, onEdit }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => listItems(history, pendingExchange), [history, pendingExchange]);
-  const lastItem = items.at(-1);
-  const endKey = `${lastItem?.id}/${pendingExchange?.status}`;
+  const lastItemId = items.at(-1)?.id;
 
-  useEffect(() => {
-    listRef.current?.scrollToEnd();
-  }, [endKey]);
+  /** Scrolls to the end, but not past the start of the last reply, where its best match is. */
+  function revealLastReply(animated: boolean): void {
+    void listRef.current?.scrollToIndex({ index: items.length - 1, viewOffset: -QUESTION_PREVIEW_HEIGHT, animated });
+  }
+
+  const handleReplyChange = useEffectEvent(() => revealLastReply(true));
+  useEffect(() => handleReplyChange(), [lastItemId, pendingExchange]);
 
   function renderContent(item: ListItem): ReactElement {
     if (!('exchange' in item)) return <MessageItem message={item} />;
@@ -46,7 +52,7 @@ export function MessageList({ history, pendingExchange, onRetry, onEdit }: Messa
 
   return (
     // The keyboard and a growing composer shrink the list, which would hide its end.
-    <View style={styles.container} onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+    <View style={styles.container} onLayout={() => revealLastReply(false)}>
       <FlashList
         ref={listRef}
         data={items}

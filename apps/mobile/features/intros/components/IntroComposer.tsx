@@ -32,30 +32,25 @@ export function IntroComposer({ intro, onClosed }: { intro: Intro; onClosed(): v
   const isInvalid = textLength === 0 || textLength > LIMITS.textLength;
 
   const footer = (
-    <>
-      <AppText variant="caption" tone="mutedForeground" align="center">
-        {t('composer.hint')}
-      </AppText>
-      <ButtonRow>
-        <PillButton
-          variant="secondary"
-          size="large"
-          icon={Copy}
-          label={t('common:copy')}
-          isDisabled={isInvalid}
-          onPress={copyDraft}
-        />
-        <PillButton
-          isWide
-          size="large"
-          icon={Share}
-          label={t('composer.share')}
-          isDisabled={isInvalid}
-          isLoading={isSharing}
-          onPress={shareDraft}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <PillButton
+        variant="secondary"
+        size="large"
+        icon={Copy}
+        label={t('common:copy')}
+        isDisabled={isInvalid}
+        onPress={copyDraft}
+      />
+      <PillButton
+        isWide
+        size="large"
+        icon={Share}
+        label={t('composer.share')}
+        isDisabled={isInvalid}
+        isLoading={isSharing}
+        onPress={shareDraft}
+      />
+    </ButtonRow>
   );
 
   return (
@@ -89,6 +84,9 @@ export function IntroComposer({ intro, onClosed }: { intro: Intro; onClosed(): v
           maxLineCount={DRAFT_LINE_COUNT.max}
         />
       </Card>
+      <AppText variant="caption" tone="mutedForeground" align="center">
+        {t('composer.hint')}
+      </AppText>
     </BottomSheet>
   );
 }

@@ -23,7 +23,7 @@ export default {
     mode: { both: 'An beide', askSeeker: 'Erst {{seeker}} fragen', askOfferer: 'Erst {{offerer}} fragen' },
     message: 'Nachricht',
     hint: 'Gesendet wird erst, wenn du eine App wählst und es selbst abschickst.',
-    share: 'Teilen …',
+    share: 'Teilen',
     shareFailed: 'Teilen klappt gerade nicht. Du kannst die Nachricht stattdessen kopieren.',
   },
   sentQuestion: {
