@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/screens/NotFoundScreen';
+export { SignInScreen as default } from '@/features/auth/screens/SignInScreen';

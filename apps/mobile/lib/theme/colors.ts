@@ -45,6 +45,9 @@ const lightColors = {
   toastBackground: '#10201E',
   toastForeground: '#FFFFFF',
   toastAction: '#6FD6C6',
+  /** Apple allows only black and white on its sign-in button. */
+  appleButtonBackground: '#000000',
+  appleButtonForeground: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(16, 32, 30, 0.08)',
 };
@@ -75,6 +78,8 @@ const darkColors: Colors = {
   toastBackground: '#F1F5F4',
   toastForeground: '#10201E',
   toastAction: '#0B6B62',
+  appleButtonBackground: '#FFFFFF',
+  appleButtonForeground: '#000000',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.3)',
 };

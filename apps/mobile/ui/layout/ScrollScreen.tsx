@@ -11,11 +11,20 @@ import { useRefreshControl } from './useRefreshControl';
 interface ScrollScreenProps extends ScreenProps {
   /** Enables pull-to-refresh; the indicator shows until the promise settles. */
   onRefresh?(): Promise<unknown>;
+  /** Extra height that stays visible between the focused input and the keyboard, for a button below the input. */
+  keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** Scrolls within the page margins and keeps the focused input above the keyboard and the footer. */
-export function ScrollScreen({ header, footer, onRefresh, contentStyle, children }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  header,
+  footer,
+  onRefresh,
+  keyboardClearance = 0,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactElement {
   const { paddingBottom } = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
@@ -29,7 +38,7 @@ export function ScrollScreen({ header, footer, onRefresh, contentStyle, children
   return (
     <Screen header={header} footer={measuredFooter}>
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight + spacing.xxl : 0) + spacing.xxl}
+        bottomOffset={(footer ? footerHeight + spacing.xxl : 0) + keyboardClearance + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : paddingBottom }, contentStyle]}
         refreshControl={refreshControl}

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/screens/NotFoundScreen';
+export { MeScreen as default } from '@/features/card/screens/MeScreen';

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { selectPendingVisitors } from '@/features/card/model/visitors';
+import { useAppSelector } from '@/lib/store/hooks';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { sizes } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
@@ -21,10 +23,15 @@ const TABS = [
 ] as const;
 
 export function TabsLayout(): ReactElement {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'card']);
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const visitorCount = useAppSelector((state) => selectPendingVisitors(state).length);
+  const visitorBadge = {
+    tabBarBadge: visitorCount,
+    tabBarAccessibilityLabel: t('card:visitors.tabLabel', { count: visitorCount }),
+  };
 
   return (
     <Tabs
@@ -49,6 +56,7 @@ export function TabsLayout(): ReactElement {
             tabBarIcon: ({ focused }) => (
               <LineIcon icon={icon} size="large" tone={focused ? 'brand' : 'mutedForeground'} />
             ),
+            ...(name === 'me' && visitorCount > 0 && visitorBadge),
           }}
         />
       ))}

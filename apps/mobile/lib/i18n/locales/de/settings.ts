@@ -1,4 +1,49 @@
 import type { Translation } from '../../translation';
 import type english from '../en/settings';
 
-export default { title: 'Einstellungen' } satisfies Translation<typeof english>;
+export default {
+  title: 'Einstellungen',
+  appSection: 'App',
+  dataSection: 'Deine Daten',
+  language: { title: 'Sprache', system: 'System', en: 'English', de: 'Deutsch' },
+  appearance: { title: 'Darstellung', system: 'System', light: 'Hell', dark: 'Dunkel' },
+  dictation: {
+    title: 'Diktieren',
+    pickerTitle: 'Diktiersprache',
+    appLanguage: 'Wie die App',
+    unsupported:
+      'Das Mikrofon ist ausgeblendet: Dieses Handy kann die Sprache nicht erkennen, ohne deine Stimme an einen Server zu senden.',
+    download: 'Sprache laden',
+    notInstalled: 'Das Mikrofon erscheint, sobald die Sprache auf deinem Handy ist.',
+    downloadStarted: 'Dein Handy lädt die Sprache.',
+  },
+  feedback: 'Feedback senden',
+  reminders: {
+    title: 'Erinnerungen',
+    tasks: 'Fällige Aufgaben',
+    birthdays: 'Geburtstage',
+    undetermined: 'Erinnerungen brauchen Mitteilungen.',
+    allow: 'Erlauben',
+    denied: 'Mitteilungen sind für Wellmet aus.',
+  },
+  export: {
+    title: 'Daten exportieren',
+    contacts: 'Kontakte',
+    contactsDetail: 'Eine vCard-Datei für jedes Adressbuch',
+    archive: 'Alles',
+    archiveDetail: 'Eine ZIP-Datei mit Kontakten, Notizen, Aufgaben und Kartenfotos',
+    preparing: 'Deine Datei wird erstellt …',
+  },
+  privacy:
+    'Keine Werbung, und deine Daten werden nie verkauft. Kontakte, Notizen und Kartenfotos werden mit dem Wellmet-Server synchronisiert. KI-Anfragen enthalten die nötigen Notizen. Sprache und Kartentext werden auf diesem Handy erkannt, deine Stimme verlässt es nie.',
+  needsConnection: 'Braucht eine Verbindung',
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    message:
+      'Damit löschst du {{email}} mit allen Kontakten, Notizen, Aufgaben und Kartenfotos, auf jedem Handy. Dein Kartenlink gilt nicht mehr. Das lässt sich nicht rückgängig machen. Exportiere vorher, wenn du eine Kopie möchtest.',
+    confirm: 'Alles löschen',
+    done: 'Dein Konto wurde gelöscht',
+  },
+  version: 'Wellmet {{version}}',
+} satisfies Translation<typeof english>;

@@ -14,4 +14,11 @@ export default {
   firstSync: 'Deine Kontakte werden geladen …',
   outboxFull:
     'Auf diesem Handy warten schon so viele Änderungen wie möglich (1,5 MB). Geh online und versuche es dann erneut.',
+  requestError: {
+    offline: 'Keine Verbindung. Prüfe dein Netz.',
+    timeout: 'Das hat zu lange gedauert. Prüfe dein Netz.',
+    rateLimited: 'Zu viele Versuche. Probiere es in einer Stunde wieder.',
+    unauthorized: 'Melde dich dafür erneut an.',
+    unavailable: 'Das hat nicht geklappt. Bitte versuche es noch einmal.',
+  },
 } satisfies Translation<typeof english>;

@@ -1,1 +1,52 @@
-export default {} as const;
+export default {
+  signIn: {
+    tagline: 'One sentence after every conversation. Always know who can help whom.',
+    expired: 'Sign in again to keep syncing. Everything on this phone is still here.',
+    email: 'Email',
+    emailPlaceholder: 'you@example.com',
+    sendLink: 'Email me a sign-in link',
+    apple: 'Sign in with Apple',
+    promise: 'No ads. Your data is never sold.',
+    rateLimited: 'Too many emails for now. Use the latest one, or try again in an hour.',
+    enterCode: 'Enter code',
+  },
+  signingIn: 'Signing you in…',
+  checkMail: {
+    title: 'Check your email',
+    sentTo: 'We sent a link and a code to',
+    instruction: 'Open the link on this phone, or type the code.',
+    code: '6-digit code',
+    invalidCode: 'That code is wrong or has expired. Use the latest email, or send a new one.',
+    resend: 'Send again',
+    resent: 'New email sent. Only its code works now.',
+    changeAddress: 'Change address',
+    hint: 'Valid for 15 minutes. No email? Look in your spam folder.',
+  },
+  link: {
+    expiredTitle: 'This link no longer works',
+    expiredMessage: 'A sign-in link works once, for 15 minutes. A new one takes a moment.',
+    requestNew: 'Get a new link',
+    failedTitle: 'Couldn’t sign you in',
+  },
+  conflict: {
+    title: 'Switch to another account?',
+    message:
+      'This phone holds changes or drafts of {{email}} that have not synced. Switching deletes them. To keep them, sign in with that address first.',
+    confirm: 'Delete them and switch',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your people and notes stay in your account and are removed from this phone, along with any AI key.',
+    loss: {
+      message: 'Signing out deletes what is only on this phone:',
+      changes_one: '{{count}} unsynced change',
+      changes_other: '{{count}} unsynced changes',
+      drafts_one: '{{count}} draft',
+      drafts_other: '{{count}} drafts',
+      images_one: '{{count}} card photo',
+      images_other: '{{count}} card photos',
+      confirm: 'Delete and sign out',
+    },
+  },
+} as const;

@@ -1,1 +1,66 @@
-export default {} as const;
+export default {
+  edit: 'Edit card',
+  addToWallet: 'Add to Wallet',
+  setup: {
+    title: 'Your card',
+    introduction: 'People scan it to swap details with you. Your name is enough for now.',
+    submit: 'Create my card',
+  },
+  form: {
+    publicSection: 'Shown on your page',
+    exchangeSection: 'Shared when you swap details',
+    field: { name: 'Name', role: 'Role', company: 'Company', phone: 'Phone', email: 'Email', website: 'Website' },
+    namePlaceholder: 'Your name',
+    optional: 'Optional',
+    nameRequired: 'Enter your name.',
+    invalidWebsite: 'Enter a web address like example.com.',
+  },
+  missing: {
+    loading: 'Loading your card…',
+    title: 'Your card isn’t on this phone yet',
+    message: 'It appears here after the next sync.',
+  },
+  link: {
+    section: 'Your link',
+    share: 'Share link',
+    copy: 'Copy link',
+    copied: 'Link copied',
+    replace: 'Replace link',
+    replaceTitle: 'Replace your link?',
+    replaceMessage:
+      'The old link and its QR code stop working, also on a pass in your Wallet. People who left their details stay in your list.',
+    replaceConfirm: 'Replace my link',
+    replaced: 'Your new link is ready',
+    replacedUnsynced: 'Link replaced. The new one appears after the next sync.',
+  },
+  qr: {
+    enlarge: 'Show QR code full screen',
+    title: 'Scan to connect',
+    mode: 'Kind of QR code',
+    link: {
+      label: 'Swap details',
+      image: 'QR code of your link',
+      explanation: 'They leave their details and get yours.',
+    },
+    offline: {
+      label: 'Offline code',
+      image: 'QR code with your contact details',
+      explanation: 'Works without signal. They get your details, but you don’t get theirs.',
+    },
+    tooLongTitle: 'Too much for one code',
+    tooLongMessage: 'Shorten the text on your card, or use your link.',
+    visitorArrived: '{{name}} left their details',
+    show: 'Show',
+  },
+  visitors: {
+    title: 'Left their details',
+    emptyTitle: 'No one waiting',
+    emptyMessage:
+      'People who scan your code and leave their details appear here. No signal? Tap the code for one that works offline.',
+    accept: 'Accept as contact',
+    ignore: 'Ignore',
+    ignored: 'Ignored {{name}}',
+    tabLabel_one: 'Me, {{count}} person left their details',
+    tabLabel_other: 'Me, {{count}} people left their details',
+  },
+} as const;

@@ -10,4 +10,11 @@ export default {
   signIn: 'Sign in',
   firstSync: 'Loading your people…',
   outboxFull: 'This phone holds as many unsynced changes as it can (1.5 MB). Go online, then try again.',
+  requestError: {
+    offline: 'No connection. Check your network.',
+    timeout: 'That took too long. Check your network.',
+    rateLimited: 'Too many attempts. Try again in an hour.',
+    unauthorized: 'Sign in again to do this.',
+    unavailable: 'That didn’t work. Please try again.',
+  },
 } as const;
