@@ -17,13 +17,12 @@ test('improving and sending', async ({ app, page, translate, saveScreenshot }) =
   await invitation.click();
   await saveScreenshot('feedback-empty');
 
-  const { promise: responseReleased, resolve: releaseResponse } = Promise.withResolvers();
-  await page.route('**/ai/draft-feedback', (route) => responseReleased.then(() => route.continue()));
+  const pendingRoute = new Promise((resolve) => void page.route('**/ai/draft-feedback', resolve));
   await page.getByRole('textbox', { name: translate('feedback:label') }).fill(ORIGINAL);
   await getButton(page, translate('feedback:improve')).click();
   await saveScreenshot('feedback-improving');
 
-  releaseResponse();
+  await (await pendingRoute).continue();
   await expect(page.getByText(translate('feedback:choice.title'))).toBeVisible();
   await saveScreenshot('feedback-choice');
 

@@ -8,12 +8,15 @@ function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Uses touch events, because a browser ends a mouse drag with a click on the row. */
 async function swipeLeft(page, row) {
   const { x, y, width } = await row.boundingBox();
-  await page.mouse.move(x + width - 10, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 170, y + 10, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 10; offset <= 170; offset += 20) {
+    const touchPoints = [{ x: x + width - offset, y: y + 10 }];
+    await session.send('Input.dispatchTouchEvent', { type: offset === 10 ? 'touchStart' : 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('the list and its actions', async ({ app, page, translate, saveScreenshot }) => {
@@ -30,6 +33,7 @@ test('the list and its actions', async ({ app, page, translate, saveScreenshot }
 
   await swipeLeft(page, page.getByRole('button', { name: /^Follow up on the quote/ }));
   await saveScreenshot('tasks-swipe');
+  await expect(getButton(page, translate('common:save'))).toBeHidden();
 });
 
 test('adding a task', async ({ app, page, translate, saveScreenshot }) => {

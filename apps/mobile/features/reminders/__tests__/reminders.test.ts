@@ -1,5 +1,6 @@
 import { MAX_PENDING_REMINDERS } from '@/lib/device/pushService';
-import { EMPTY_RECORD_SET, RecordSetEditor } from '@/lib/records/recordSet';
+import { EMPTY_RECORD_SET } from '@/lib/records/recordSet';
+import { RecordSetEditor } from '@/lib/records/RecordSetEditor';
 import { buildContact, buildTask } from '@/test/builders';
 
 import { buildReminders } from '../model/reminders';

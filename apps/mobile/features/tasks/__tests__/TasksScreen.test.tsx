@@ -80,7 +80,7 @@ describe('actions', () => {
 
     await chooseAction(user, 'Snooze until tomorrow');
 
-    expect(await screen.findByText('Lena Kraus · Snoozed until tomorrow')).toBeOnTheScreen();
+    expect(await screen.findByText('Lena Kraus · Back tomorrow')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Upcoming' })).toBeOnTheScreen();
   });
 

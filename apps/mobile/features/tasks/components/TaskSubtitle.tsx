@@ -25,7 +25,7 @@ export function TaskSubtitle({ task, contactName, now }: TaskSubtitleProps): Rea
 
   function formatStatus(): string {
     if (task.state === 'done') return t('common:done');
-    if (isTaskSnoozed(task, now)) return t('snoozedUntilTomorrow');
+    if (isTaskSnoozed(task, now)) return t('returnsTomorrow');
     return task.dueAt ? formatDay(new Date(task.dueAt), now, locale) : t('common:date.none');
   }
 
@@ -40,7 +40,7 @@ export function TaskSubtitle({ task, contactName, now }: TaskSubtitleProps): Rea
       </View>
       <AppText variant="secondary" tone="mutedForeground" style={styles.text}>
         {contactName}
-        {contactName && hasStatus ? ' · ' : null}
+        {contactName && hasStatus ? '\u00a0· ' : null}
         {hasStatus && (
           <AppText variant="secondary" tone={statusTone}>
             {formatStatus()}

@@ -56,7 +56,12 @@ export function TasksScreen(): ReactElement {
         onClosed={() => picker.contactId && setSheetTarget({ contactId: picker.contactId })}
       />
       {sheetTarget && (
-        <TaskSheet key={sheetTarget.task?.id} hasContactLink {...sheetTarget} onClosed={() => setSheetTarget(null)} />
+        <TaskSheet
+          key={sheetTarget.task?.id}
+          hasContactLink={sheetTarget.task !== undefined}
+          {...sheetTarget}
+          onClosed={() => setSheetTarget(null)}
+        />
       )}
     </>
   );

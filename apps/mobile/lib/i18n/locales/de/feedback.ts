@@ -11,7 +11,7 @@ export default {
   required: 'Schreib oder sag zuerst etwas.',
   improve: 'Verbessern',
   improving: 'Wird verbessert …',
-  improveHint: '„Verbessern“ schlägt mit KI eine klarere Formulierung vor. Du entscheidest, was gesendet wird.',
+  improveHint: 'Die KI kann eine klarere Formulierung vorschlagen. Du entscheidest, was gesendet wird.',
   improveFailed: '{{reason}}. Deine eigenen Worte kannst du trotzdem senden.',
   send: 'Feedback senden',
   choice: {

@@ -8,7 +8,7 @@ export default {
   required: 'Write or say something first.',
   improve: 'Improve',
   improving: 'Improving…',
-  improveHint: 'Improve suggests clearer wording with AI. You choose what is sent.',
+  improveHint: 'AI can suggest clearer wording. You choose what is sent.',
   improveFailed: '{{reason}}. You can still send your own words.',
   send: 'Send feedback',
   choice: {
