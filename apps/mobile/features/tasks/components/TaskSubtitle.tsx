@@ -12,6 +12,8 @@ import { AppText } from '@/ui/text/AppText';
 import { getTaskSection, isTaskSnoozed } from '../model/schedule';
 import { TASK_KIND_ICONS } from './taskKindIcons';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface TaskSubtitleProps {
   task: Task;
   contactName?: string;
@@ -24,7 +26,7 @@ export function TaskSubtitle({ task, contactName, now }: TaskSubtitleProps): Rea
   const section = getTaskSection(task, now);
 
   function formatStatus(): string {
-    if (task.state === 'done') return t('common:done');
+    if (task.state === 'done') return t('completed');
     if (isTaskSnoozed(task, now)) return t('returnsTomorrow');
     return task.dueAt ? formatDay(new Date(task.dueAt), now, locale) : t('common:date.none');
   }
@@ -40,10 +42,10 @@ export function TaskSubtitle({ task, contactName, now }: TaskSubtitleProps): Rea
       </View>
       <AppText variant="secondary" tone="mutedForeground" style={styles.text}>
         {contactName}
-        {contactName && hasStatus ? '\u00a0· ' : null}
+        {contactName && hasStatus ? `${NO_BREAK_SPACE}· ` : null}
         {hasStatus && (
           <AppText variant="secondary" tone={statusTone}>
-            {formatStatus()}
+            {formatStatus().replaceAll(' ', NO_BREAK_SPACE)}
           </AppText>
         )}
       </AppText>

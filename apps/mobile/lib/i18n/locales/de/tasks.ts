@@ -9,6 +9,7 @@ export default {
   pickPerson: 'Um wen geht es?',
   showAllDone: 'Alle erledigten Aufgaben anzeigen',
   section: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Demnächst' },
+  completed: 'Erledigt',
   returnsTomorrow: 'Morgen wieder da',
   kindLabel: 'Art',
   kind: { followUp: 'Nachfassen', call: 'Anrufen', send: 'Senden', other: 'Sonstiges' },

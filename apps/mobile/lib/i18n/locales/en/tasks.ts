@@ -6,6 +6,7 @@ export default {
   pickPerson: 'Who is the task for?',
   showAllDone: 'Show all done tasks',
   section: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming' },
+  completed: 'Done',
   returnsTomorrow: 'Back tomorrow',
   kindLabel: 'Type',
   kind: { followUp: 'Follow up', call: 'Call', send: 'Send', other: 'Other' },
