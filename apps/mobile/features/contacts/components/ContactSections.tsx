@@ -3,12 +3,13 @@ import { useScrollToTop } from 'expo-router/react-navigation';
 import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch } from '@/lib/store/hooks';
 import { runSync } from '@/lib/sync/runSync';
 import { spacing } from '@/lib/theme/metrics';
 import { useRefreshControl } from '@/ui/layout/useRefreshControl';
 import { SectionHeading } from '@/ui/lists/SectionHeading';
 
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useOpenContact } from '../hooks/useOpenContact';
 import { buildSections, type ListItem } from '../model/sections';
 import { selectSortedContacts } from '../model/selectors';
@@ -30,7 +31,7 @@ export const ContactSections = memo(function ContactSections(): ReactElement {
   const dispatch = useAppDispatch();
   const openContact = useOpenContact();
   const refreshControl = useRefreshControl(() => dispatch(runSync()));
-  const contacts = useAppSelector(selectSortedContacts);
+  const contacts = useFocusedSelector(selectSortedContacts);
   const { items, headingIndexByLetter } = useMemo(() => buildSections(contacts), [contacts]);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const hasIndex = contacts.length >= MIN_INDEXED_CONTACT_COUNT;

@@ -24,6 +24,7 @@ import { useActionMenu } from '@/ui/overlays/useActionMenu';
 
 import { ContactSections } from '../components/ContactSections';
 import { SearchResults } from '../components/SearchResults';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { selectContactCount } from '../model/selectors';
 
 export function ContactsScreen(): ReactElement {
@@ -31,7 +32,7 @@ export function ContactsScreen(): ReactElement {
   const router = useRouter();
   const dispatch = useAppDispatch();
   const showMenu = useActionMenu();
-  const contactCount = useAppSelector(selectContactCount);
+  const contactCount = useFocusedSelector(selectContactCount);
   const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
