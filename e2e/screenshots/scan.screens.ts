@@ -28,6 +28,7 @@ test('scan', async ({ app, page, translate, saveScreenshot }) => {
   await app.changeFakeSettings({ recognitionResult: 'card' });
   await clickButton(page, translate('scan:crop.retake.camera'));
   await clickButton(page, translate('scan:crop.read'));
+  await expect(page.getByText(translate('scan:form.title'))).toBeVisible();
   await saveScreenshot('scan-form');
 
   await clickButton(page, 'Steuerberatung');

@@ -38,13 +38,13 @@ export function CropStep({
   onBack,
   onScanned,
 }: CropStepProps): ReactElement {
-  const { t } = useTranslation(['scan', 'common']);
+  const { t } = useTranslation('scan');
   const device = useDevice();
   const crop = useSharedValue(getInitialCrop(photo.image));
   const [isReading, setIsReading] = useState(false);
   const [failure, setFailure] = useState<ScanResult | null>(null);
   const isBusy = isReading || isPhotoPending;
-  const readLabel = failure ? t('common:retry') : t('crop.read');
+  const readLabel = failure ? t('crop.retry') : t('crop.read');
 
   useAnnouncement(isReading ? t('crop.reading') : null);
 

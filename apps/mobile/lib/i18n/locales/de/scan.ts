@@ -26,6 +26,7 @@ export default {
     selectAll: 'Ganzes Foto',
     retake: { camera: 'Neues Foto', library: 'Anderes Foto' },
     read: 'Lesen',
+    retry: 'Nochmal',
     reading: 'Liest …',
     noText: 'Kein Text gefunden. Pass den Rahmen an oder dreh das Foto.',
     failed: 'Die Karte konnte nicht gelesen werden.',

@@ -23,6 +23,7 @@ export default {
     selectAll: 'Whole photo',
     retake: { camera: 'Retake', library: 'Other photo' },
     read: 'Read card',
+    retry: 'Try again',
     reading: 'Reading…',
     noText: 'No text found. Adjust the frame or rotate the photo.',
     failed: 'The card could not be read.',
