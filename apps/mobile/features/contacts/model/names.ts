@@ -23,6 +23,14 @@ export function includesAllWords(nameWords: string[], words: string[]): boolean 
   return words.every((word) => nameWords.includes(word));
 }
 
+/** The contacts in whose name each word of `query` begins a word. */
+export function filterByNamePrefix<Entry extends { name: string }>(contacts: Entry[], query: string): Entry[] {
+  const prefixes = listNameWords(query);
+  return contacts.filter((contact) =>
+    prefixes.every((prefix) => getCachedNameWords(contact).some((word) => word.startsWith(prefix))),
+  );
+}
+
 const TITLE_PATTERN = new RegExp(`^(?:${[...TITLES].join('|')})\\b`, 'i');
 
 /** The first name. A name with a title, such as "Dr. Weber", stays whole: it may have no first name. */

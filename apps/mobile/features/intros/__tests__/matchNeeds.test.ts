@@ -54,6 +54,28 @@ it('creates at most 25 suggestions for one need', async () => {
   expect(listIntros(phone)).toHaveLength(25);
 });
 
+describe('with 25 suggestions for each of 60 unsynced needs', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openSignedInPhone(createServer());
+    await saveAndMatch(phone, ...Array.from({ length: 25 }, () => buildPerson({}, TAX_OFFER).operations).flat());
+    await saveAndMatch(phone, ...Array.from({ length: 60 }, () => buildPerson({}, TAX_SEEK).operations).flat());
+  });
+
+  it('pauses before the suggestions fill the outbox', () => {
+    expect(phone.getOutbox().unmatchedNeedIds).toHaveLength(40);
+  });
+
+  it('continues after a sync', async () => {
+    await phone.sync();
+
+    await phone.store.dispatch(matchNeeds());
+
+    expect(phone.getOutbox().unmatchedNeedIds).toHaveLength(20);
+  });
+});
+
 it.each(['dismissed', 'introduced'])('leaves a %s pair untouched when a need is saved again', async (state) => {
   const { phone, offerer, suggestionId } = await openMatchedPhone();
   await phone.save(buildDecision(suggestionId, state));

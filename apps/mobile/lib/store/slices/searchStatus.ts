@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `revision` grows whenever the search index has changed, so that open searches run again. */
+import { offlineCopyReplaced } from './offlineCopy';
+
+/** `revision` is 0 until the search index is built, and then grows with each change, so open searches run again. */
 export const searchStatusSlice = createSlice({
   name: 'searchStatus',
   initialState: { revision: 0 },
@@ -8,6 +10,11 @@ export const searchStatusSlice = createSlice({
     searchIndexUpdated(state) {
       state.revision += 1;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(offlineCopyReplaced, (state, { payload }) => {
+      if (payload.checkpoint.firstSync) state.revision = 0;
+    });
   },
 });
 

@@ -9,7 +9,6 @@ export default {
   change: 'Ändern',
   clear: 'Leeren',
   close: 'Schließen',
-  continue: 'Weiter',
   copied: 'Kopiert',
   copy: 'Kopieren',
   delete: 'Löschen',

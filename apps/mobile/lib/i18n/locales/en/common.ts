@@ -6,7 +6,6 @@ export default {
   change: 'Change',
   clear: 'Clear',
   close: 'Close',
-  continue: 'Continue',
   copied: 'Copied',
   copy: 'Copy',
   delete: 'Delete',
