@@ -12,7 +12,8 @@ function scaleText(scale) {
   const scaledRules = (globalThis.scaledRules ??= new WeakSet());
   const sheetRules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
   for (const rule of [...sheetRules, ...document.querySelectorAll('[style]')]) {
-    if (!rule.style || scaledRules.has(rule)) continue;
+    // Tab labels and badges do not scale on a phone.
+    if (!rule.style || scaledRules.has(rule) || rule.closest?.('[role=tablist]')) continue;
     scaledRules.add(rule);
     for (const name of ['fontSize', 'lineHeight']) {
       if (rule.style[name].endsWith('px')) rule.style[name] = `${parseFloat(rule.style[name]) * scale}px`;
