@@ -17,13 +17,9 @@ function requireMediaType(mediaTypes: string[]): RequestHandler {
   };
 }
 
-/** Sets `request.body` to parsed JSON, to the fields of a form, or to a Buffer for any other declared media type. */
+/** Sets `request.body` to parsed JSON, or to a Buffer for any other declared media type. */
 export function createBodyParsers({ body, requestMediaTypes }: RouteContract): RequestHandler[] {
   if (body) return [requireMediaType(['application/json']), express.json({ limit: LIMITS.jsonBodyBytes })];
   if (!requestMediaTypes) return [];
-  return [
-    requireMediaType(requestMediaTypes),
-    parseForm,
-    express.raw({ type: requestMediaTypes, limit: LIMITS.imageBytes }),
-  ];
+  return [requireMediaType(requestMediaTypes), express.raw({ type: requestMediaTypes, limit: LIMITS.imageBytes })];
 }

@@ -34,7 +34,7 @@ export const idSchema = z.uuid().lowercase();
 
 /** Normalized to `toISOString()` form, so that timestamps compare as strings. */
 export const timestampSchema = z.iso
-  .datetime({ abort: true })
+  .datetime({ abort: true, error: 'must be a UTC timestamp such as 2027-01-31T09:00:00Z' })
   .refine((timestamp) => !timestamp.startsWith('0000'), 'year must not be 0000')
   .overwrite((timestamp) => new Date(timestamp).toISOString());
 

@@ -7,6 +7,7 @@ export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   /** Lowercase. */
   email: text('email').notNull().unique(),
+  /** The name that Apple reported. The own card's name takes its place. */
   displayName: text('display_name').notNull().default(''),
   locale: text('locale').$type<Locale>().notNull(),
   requiresOwnKey: boolean('requires_own_key').notNull().default(false),

@@ -23,7 +23,7 @@ export async function getAccount(executor: Executor, ownerId: string): Promise<A
     .select({
       id: users.id,
       email: users.email,
-      displayName: users.displayName,
+      displayName: sql<string>`coalesce(${ownCards.name}, ${users.displayName})`,
       locale: users.locale,
       requiresOwnKey: users.requiresOwnKey,
       hasOwnCard: sql<boolean>`${ownCards.id} is not null`,

@@ -1,4 +1,4 @@
-import { type Request, type Response, Router } from 'express';
+import { type ErrorRequestHandler, type Request, type Response, Router } from 'express';
 import { z } from 'zod';
 
 import { parseForm } from '../../core/bodyParsers';
@@ -22,6 +22,12 @@ function sendUnknownLinkPage(request: Request, response: Response): void {
   const locale = selectLocale(request);
   sendNotice(response, 404, { locale, icon: 'link-off', ...CARD_MESSAGES[locale].unknownLinkPage });
 }
+
+/** Express raises a URIError for a path with malformed percent-encoding. */
+const handleMalformedLink: ErrorRequestHandler = (error, request, response, next) => {
+  if (error instanceof URIError) sendUnknownLinkPage(request, response);
+  else next(error);
+};
 
 /** A link that was typed or copied from a sentence can have capitals or trailing punctuation. */
 function normalizeSlug(slug: string): string {
@@ -89,5 +95,5 @@ export function createCardPageRouter(dependencies: Dependencies): Router {
     else sendNotice(response, 404, { locale, icon: 'clock', ...CARD_MESSAGES[locale].expiredPassPage });
   });
 
-  return router.use(handlePageErrors(logger));
+  return router.use(handleMalformedLink, handlePageErrors(logger));
 }

@@ -5,7 +5,6 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../../core/database';
 import { HttpError } from '../../core/errors';
 import type { Dependencies } from '../../dependencies';
-import { users } from '../auth/tables';
 import { runOwnerTransaction } from '../sync/transaction';
 import { findCardByOwner, findCardBySlug } from './repository';
 import type { OwnCard, OwnCardFields } from './schemas';
@@ -44,7 +43,6 @@ export function createOwnCard(
       updatedAt: getCurrentTime().toISOString(),
     };
     await transaction.insert(ownCards).values({ ...card, ownerId, revision });
-    await transaction.update(users).set({ displayName: card.name }).where(eq(users.id, ownerId));
     return card;
   });
 }

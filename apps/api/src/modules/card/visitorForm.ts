@@ -27,8 +27,11 @@ function normalizeLine(line: string): string {
     .normalize();
 }
 
-const lineSchema = z.string().catch('').transform(normalizeLine);
-const valuesSchema = z.object({ name: lineSchema, email: lineSchema, phone: lineSchema, company: lineSchema });
+const valueSchema = z
+  .union([z.string(), z.array(z.string())])
+  .catch('')
+  .transform((value) => normalizeLine([value].flat().join(' ')));
+const valuesSchema = z.object({ name: valueSchema, email: valueSchema, phone: valueSchema, company: valueSchema });
 
 function isEmail(text: string): boolean {
   return /^[^\s@,;<>]+@(?:[^\s@,;<>.]+\.)+\p{L}[\p{L}\d-]+$/u.test(text);
@@ -38,7 +41,7 @@ function isPhone(text: string): boolean {
   return text.replace(/\P{Nd}/gu, '').length >= MIN_PHONE_DIGIT_COUNT;
 }
 
-/** A missing or repeated form field reads as empty. */
+/** A missing form field reads as empty, and a repeated one as its values joined by spaces. */
 export function readVisitorValues(body: unknown): VisitorValues {
   return valuesSchema.parse(body ?? {});
 }

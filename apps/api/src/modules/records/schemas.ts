@@ -108,7 +108,7 @@ export const ownCardFieldsSchema = z
     company: optionalLineSchema,
     phone: optionalLineSchema,
     email: optionalLineSchema,
-    website: z.httpUrl().max(LIMITS.lineLength).nullable(),
+    website: lineSchema.check(z.httpUrl()).nullable(),
   })
   .meta({ id: 'OwnCardFields' });
 export const ownCardEditsSchema = z.object(ownCardFieldsSchema.shape).partial();

@@ -104,10 +104,32 @@ it('stores neither the link token, the code nor the session token', async () => 
   expect(storedValues.filter((value) => [linkToken, code, body.token].includes(value))).toEqual([]);
 });
 
-it('refuses two addresses in one field', async () => {
-  const { body } = await requestMail('ida@example.com,otto@example.com').expect(400);
+it('signs in an address with an umlaut in its domain under its ASCII form', async () => {
+  await requestMail('Ida@Müller.example').expect(204);
+  const { code } = parseSignInMail(server.mailCatcher.getLatestMail('ida@xn--mller-kva.example'));
 
-  expect(body.error.field).toBe('email');
+  const { body } = await redeem({ email: 'ida@müller.example', code }).expect(200);
+
+  expect(body.account.email).toBe('ida@xn--mller-kva.example');
+});
+
+it.each(['r&d@example.com', "o'neil+cards@example.com"])('sends a mail to %s', async (address) => {
+  await requestMail(address).expect(204);
+});
+
+it.each(['ida@example.com,otto@example.com', 'ida@example', 'ida@example.com/otto', 'Ida <ida@example.com>'])(
+  'refuses the address %s',
+  async (address) => {
+    const { body } = await requestMail(address).expect(400);
+
+    expect(body.error.field).toBe('email');
+  },
+);
+
+it('names the required fields of an incomplete redemption', async () => {
+  const { body } = await redeem({ email }).expect(400);
+
+  expect(body.error.message).toContain('linkToken, or email and code');
 });
 
 it('limits mails per address', async () => {

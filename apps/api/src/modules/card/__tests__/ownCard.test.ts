@@ -1,13 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { CARD_FIELDS, createCardOwner, submitVisitorForm } from '../../../../test/ownCard';
+import { pullPage } from '../../../../test/sync';
 import { startTestServer } from '../../../../test/testServer';
 
 const server = await startTestServer();
-
-async function pullChanges(owner, after = undefined) {
-  return (await owner.client.get('/sync/changes').query({ after }).expect(200)).body;
-}
 
 describe('POST /own-card', () => {
   it('assigns a slug of 8 characters', async () => {
@@ -41,16 +38,28 @@ describe('POST /own-card', () => {
     expect(body).toEqual(owner.card);
   });
 
-  it('refuses a website that is not HTTP', async () => {
+  it.each([
+    ['another scheme than HTTP', 'javascript:alert(1)'],
+    ['U+0000', 'https://northlight.example/\0/about'],
+    ['an unpaired surrogate', 'https://northlight.example/\ud800'],
+  ])('refuses a website with %s', async (_description, website) => {
     const user = await server.signIn();
 
-    const { body } = await user.client.post('/own-card').send({ ...CARD_FIELDS, website: 'javascript:alert(1)' });
+    const { body } = await user.client.post('/own-card').send({ ...CARD_FIELDS, website });
 
     expect(body.error).toMatchObject({ code: 'invalid_request', field: 'website' });
   });
 });
 
 describe('PATCH /own-card', () => {
+  it('renames the account', async () => {
+    const owner = await createCardOwner(server);
+
+    await owner.client.patch('/own-card').send({ name: 'Mara Berg' }).expect(200);
+
+    expect((await owner.client.get('/account')).body.displayName).toBe('Mara Berg');
+  });
+
   it('changes the public page', async () => {
     const owner = await createCardOwner(server);
 
@@ -76,7 +85,7 @@ describe('POST /own-card/link', () => {
 
     await owner.client.post('/own-card/link').expect(200);
 
-    expect((await pullChanges(owner)).records.cardSubmission).toMatchObject([{ name: 'Noor Haddad' }]);
+    expect((await pullPage(owner)).records.cardSubmission).toMatchObject([{ name: 'Noor Haddad' }]);
   });
 
   it('requires an own card', async () => {
@@ -89,28 +98,28 @@ describe('POST /own-card/link', () => {
 describe('the next pull', () => {
   it('delivers a created card', async () => {
     const user = await server.signIn();
-    const { cursor } = await pullChanges(user);
+    const { cursor } = await pullPage(user);
 
     const { body: card } = await user.client.post('/own-card').send(CARD_FIELDS);
 
-    expect((await pullChanges(user, cursor)).records.ownCard).toEqual([card]);
+    expect((await pullPage(user, { after: cursor })).records.ownCard).toEqual([card]);
   });
 
   it('delivers a replaced link', async () => {
     const owner = await createCardOwner(server);
-    const { cursor } = await pullChanges(owner);
+    const { cursor } = await pullPage(owner);
 
     const { body: card } = await owner.client.post('/own-card/link');
 
-    expect((await pullChanges(owner, cursor)).records.ownCard).toEqual([card]);
+    expect((await pullPage(owner, { after: cursor })).records.ownCard).toEqual([card]);
   });
 
   it('delivers a visitor', async () => {
     const owner = await createCardOwner(server);
-    const { cursor } = await pullChanges(owner);
+    const { cursor } = await pullPage(owner);
 
     await submitVisitorForm(server, owner.cardPath);
 
-    expect((await pullChanges(owner, cursor)).records.cardSubmission).toMatchObject([{ state: 'pending' }]);
+    expect((await pullPage(owner, { after: cursor })).records.cardSubmission).toMatchObject([{ state: 'pending' }]);
   });
 });

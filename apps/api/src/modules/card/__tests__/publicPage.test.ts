@@ -85,17 +85,20 @@ describe('GET /c/{slug}', () => {
     await server.client.get(`/c/${card.slug.toUpperCase()}).`).expect(200);
   });
 
-  it.each(['/c/aaaaaaaa', '/c/%00', '/c', '/c/a/b/c/d'])('shows the unknown link page for %s', async (path) => {
-    const { text } = await server.client.get(path).expect(404);
+  it.each(['/c/aaaaaaaa', '/c/%00', '/c/abc%', '/c', '/c/a/b/c/d'])(
+    'shows the unknown link page for %s',
+    async (path) => {
+      const { text } = await server.client.get(path).expect(404);
 
-    expect(text).toContain('This card isn’t available');
-  });
+      expect(text).toContain('This card isn’t available');
+    },
+  );
 });
 
 describe('invalid input', () => {
   it.each([
     [{ name: ' \t' }, 'name', 'Enter your name.'],
-    [{ name: ['Noor', 'Haddad'] }, 'name', 'Enter your name.'],
+    [{ email: ['noor@atlas.example', 'noor@home.example'] }, 'email', 'Enter an address like'],
     [{ email: 'noor@atlas' }, 'email', 'Enter an address like'],
     [{ phone: 'call me' }, 'phone', 'Enter a number like'],
     [{ company: 'x'.repeat(301) }, 'company', 'Use at most 300 characters.'],
