@@ -11,9 +11,14 @@ export interface ServerProcess {
   stop(): Promise<number | null>;
 }
 
+const SOURCE_ENTRY_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
+
 /** Runs the production entry on a free loopback port. Rejects with its error output if it exits before listening. */
-export async function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+export async function startServerProcess(
+  environment: Record<string, string>,
+  nodeArguments = SOURCE_ENTRY_ARGUMENTS,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: resolvePackagePath('.'),
     env: {
       PORT: '0',

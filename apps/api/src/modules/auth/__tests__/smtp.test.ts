@@ -1,33 +1,12 @@
-import { once } from 'node:events';
-
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { parseSignInMail } from '../../../../dev/mailCatcher';
+import { REFUSED_ADDRESS, startSmtpServer } from '../../../../test/smtpServer';
 import { startTestServer } from '../../../../test/testServer';
 import { createSmtpMailer } from '../../../gateways/mailer';
 
-const REFUSED_ADDRESS = 'refused@example.com';
-
-const mailByRecipients = new Map();
-const smtpServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, respond) =>
-    respond(address === REFUSED_ADDRESS ? new Error(`No mailbox ${address}`) : null),
-  async onData(stream, { envelope }, respond) {
-    mailByRecipients.set(envelope.rcptTo.map(({ address }) => address).join(), await simpleParser(stream));
-    respond();
-  },
-});
-await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => smtpServer.close());
-
-const mailer = createSmtpMailer({
-  SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-  MAIL_FROM: 'Wellmet <hello@wellmet.example>',
-});
+const smtpServer = await startSmtpServer();
+const mailer = createSmtpMailer({ SMTP_URL: smtpServer.url, MAIL_FROM: 'Wellmet <hello@wellmet.example>' });
 const server = await startTestServer({ dependencies: { mailer } });
 
 const requestMail = (email: string) => server.client.post('/auth/magic').send({ email, locale: 'en' });
@@ -35,7 +14,7 @@ const requestMail = (email: string) => server.client.post('/auth/magic').send({ 
 it('delivers a link that signs in', async () => {
   await requestMail('ida@example.com').expect(204);
 
-  const { linkToken } = parseSignInMail(mailByRecipients.get('ida@example.com'));
+  const { linkToken } = parseSignInMail(smtpServer.getLatestMail('ida@example.com'));
 
   await server.client.post('/auth/magic/redeem').send({ linkToken }).expect(200);
 });
