@@ -37,6 +37,7 @@ await runEntryPoint(async () => {
     LOG_LEVEL: 'warn',
     SIGN_IN_MAILS_PER_ADDRESS_PER_HOUR: '10000',
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: '10000',
+    CARD_SUBMISSIONS_PER_IP_PER_HOUR: '10000',
     ...process.env,
   });
   await createDatabaseIfAbsent(config.databaseUrl);
@@ -51,7 +52,7 @@ await runEntryPoint(async () => {
     fileStore: createDiskFileStore(process.env.FILE_STORE_DIRECTORY || resolvePackagePath('.data/files')),
     aiChain: [...createAiChain(process.env), fakeFeedbackRoute],
     getCurrentTime: () => new Date(),
-    database: await openDatabase(config.databaseUrl, logger),
+    database: await openDatabase(config, logger),
   };
 
   await ensureDemoAccount(dependencies, DEMO_EMAIL);

@@ -24,7 +24,7 @@ await runEntryPoint(async () => {
     fileStore: createDiskFileStore(parseEnvironment(fileStoreEnvironmentSchema, process.env).FILE_STORE_DIRECTORY),
     aiChain: createAiChain(process.env),
     getCurrentTime: () => new Date(),
-    database: await openDatabase(config.databaseUrl, logger),
+    database: await openDatabase(config, logger),
   };
 
   const server = await startListener(buildServer(dependencies), config.host, config.port);

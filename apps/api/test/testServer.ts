@@ -31,6 +31,11 @@ interface TestServerOptions {
  */
 export async function startTestServer(options: TestServerOptions = {}) {
   const databaseUrl = await createTemporaryDatabase();
+  const config = loadConfig({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'https://wellmet.example',
+    ...options.environment,
+  });
   const fileDirectory = await mkdtemp(join(tmpdir(), 'wellmet-files-'));
   const mailCatcher = createMailCatcher();
   const logLines: string[] = [];
@@ -38,13 +43,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
   let clockOffsetMs = 0;
 
   const dependencies: Dependencies = {
-    config: loadConfig({ DATABASE_URL: databaseUrl, PUBLIC_URL: 'https://wellmet.example', ...options.environment }),
+    config,
     logger,
     mailer: mailCatcher,
     fileStore: createDiskFileStore(fileDirectory),
     aiChain: createAiChain(options.environment ?? {}),
     getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
-    database: await openDatabase(databaseUrl, logger),
+    database: await openDatabase(config, logger),
     ...options.dependencies,
   };
   const { database, getCurrentTime } = dependencies;

@@ -20,6 +20,11 @@ it.each([
   ['malformed JSON', () => user.client.post('/contacts').type('json').send('{'), 'invalid_request'],
   ['a missing body', () => user.client.post('/contacts').type('json'), 'invalid_request'],
   ['a malformed path', () => user.client.get('/contacts/%E0'), 'invalid_request'],
+  [
+    'a range past the end of an asset',
+    () => user.client.get('/assets/page.css').set('Range', 'bytes=999999-'),
+    'invalid_request',
+  ],
   ['a form in place of JSON', () => user.client.post('/contacts').type('form').send('a=1'), 'unsupported_media_type'],
   ['an unknown token', () => server.createClient('unknown').get('/contacts'), 'unauthorized'],
 ])('answers %s in the error format', async (_description, sendRequest, code) => {

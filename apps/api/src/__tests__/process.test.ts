@@ -13,8 +13,8 @@ import { runOwnerTransaction } from '../modules/sync/transaction';
 const server = await startTestServer();
 const { databaseUrl } = server.dependencies.config;
 
-async function startProcess(processDatabaseUrl: string, token = '') {
-  const serverProcess = await startServerProcess({ DATABASE_URL: processDatabaseUrl });
+async function startProcess(processDatabaseUrl: string, token = '', environment = {}) {
+  const serverProcess = await startServerProcess({ DATABASE_URL: processDatabaseUrl, ...environment });
   onTestFinished(serverProcess.stop);
   return { ...serverProcess, client: supertest.agent(serverProcess.url).auth(token, { type: 'bearer' }) };
 }
@@ -47,6 +47,12 @@ describe('startup', () => {
     proxy.interrupt();
 
     await expect(startServerProcess({ DATABASE_URL: proxy.url })).rejects.toThrow(/^Exit code 1: .*DATABASE_URL.\n$/);
+  });
+
+  it('exits with one line when FILE_STORE_DIRECTORY is a file', async () => {
+    const environment = { DATABASE_URL: databaseUrl, FILE_STORE_DIRECTORY: 'package.json' };
+
+    await expect(startServerProcess(environment)).rejects.toThrow(/^Exit code 1: .*FILE_STORE_DIRECTORY: .*\n$/);
   });
 
   it('lets two processes migrate one empty database at once', async () => {
@@ -92,4 +98,31 @@ it('answers 503 when the database connection drops during a transaction, and rec
   await serverProcess.client.get('/health/ready').expect(503);
   proxy.resume();
   expect(await pushChange(serverProcess, [buildContactCreation()])).toBeNull();
+});
+
+describe('a database connection that stalls', () => {
+  async function startProcessBehindProxy() {
+    const user = await server.signIn();
+    const proxy = await startProxy();
+    const serverProcess = await startProcess(proxy.url, user.token, { DATABASE_TIMEOUT_MS: '3000' });
+    return { user, proxy, serverProcess };
+  }
+
+  it('fails the readiness check', async () => {
+    const { proxy, serverProcess } = await startProcessBehindProxy();
+    await serverProcess.client.get('/health/ready').expect(204);
+
+    proxy.stall();
+
+    await serverProcess.client.get('/health/ready').expect(503);
+  });
+
+  it('gives 503 during a transaction, and blocks no later write', async () => {
+    const { user, proxy, serverProcess } = await startProcessBehindProxy();
+
+    const response = await runDuringPush(user.id, serverProcess.client, proxy.stall);
+
+    expect(response.status).toBe(503);
+    expect(await pushChange(serverProcess, [buildContactCreation()])).toBeNull();
+  });
 });

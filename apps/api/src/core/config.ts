@@ -30,7 +30,9 @@ const hourlyLimitSchema = z.coerce.number().int().min(1);
 const configSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
+    // Pages refer to `/assets` and `/c`, so the server cannot run below a path.
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).regex(/^[^/]+\/\/[^/?#]+\/?$/, 'must be an origin without a path'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
@@ -42,8 +44,9 @@ const configSchema = z
   })
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
     /** Has no trailing slash. */
-    publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    publicUrl: new URL(variables.PUBLIC_URL).origin,
     host: variables.HOST,
     port: variables.PORT,
     trustProxyHops: variables.TRUST_PROXY_HOPS,

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { isConnectionError } from './database';
+import { isDatabaseUnavailable } from './database';
 import { HttpError } from './errors';
 import { RateLimitError } from './rateLimit';
 
@@ -13,12 +13,12 @@ interface ExpressError {
 
 export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (isConnectionError(error)) return new HttpError('unavailable', 'The database is unavailable; retry later');
+  if (isDatabaseUnavailable(error)) return new HttpError('unavailable', 'The database is unavailable; retry later');
 
   const { status, limit } = error as ExpressError;
-  if (status === 400) return new HttpError('invalid_request', 'The request body or path is malformed');
   if (status === 413) return new HttpError('payload_too_large', `body: must not exceed ${limit} bytes`, 'body');
   if (status === 415) return new HttpError('unsupported_media_type', 'The charset or encoding is not supported');
+  if (status && status < 500) return new HttpError('invalid_request', 'The body, path or a header is malformed');
   return new HttpError('internal', 'Internal server error');
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -12,14 +13,26 @@ export interface FileStore {
   deleteOwnerFiles(ownerId: string): Promise<void>;
 }
 
-export const fileStoreEnvironmentSchema = z.object({ FILE_STORE_DIRECTORY: z.string() });
+const DIRECTORY_MODE = 0o700;
+
+/** Checked at the start, so that a wrong path stops the server instead of failing a user's upload. */
+const writableDirectorySchema = z.string().superRefine((directory, context) => {
+  try {
+    mkdirSync(directory, { recursive: true, mode: DIRECTORY_MODE });
+    accessSync(directory, constants.W_OK);
+  } catch {
+    context.addIssue(`${directory} must be a writable directory`);
+  }
+});
+
+export const fileStoreEnvironmentSchema = z.object({ FILE_STORE_DIRECTORY: writableDirectorySchema });
 
 export function createDiskFileStore(rootDirectory: string): FileStore {
   return {
     async writeFile(key, content) {
       const path = join(rootDirectory, key);
       const temporaryPath = `${path}.${randomUUID()}.tmp`;
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await mkdir(dirname(path), { recursive: true, mode: DIRECTORY_MODE });
       // The rename is atomic, so a reader never sees a partial file.
       await writeFile(temporaryPath, content, { flush: true });
       await rename(temporaryPath, path);

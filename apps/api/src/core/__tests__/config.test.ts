@@ -12,6 +12,10 @@ it('uses the default for an empty variable', () => {
   expect(loadConfig({ ...ENVIRONMENT, PORT: '' }).port).toBe(4000);
 });
 
+it('refuses a PUBLIC_URL with a path', () => {
+  expect(() => loadConfig({ ...ENVIRONMENT, PUBLIC_URL: 'https://example.com/wellmet' })).toThrow('PUBLIC_URL');
+});
+
 it('removes the trailing slash of PUBLIC_URL', () => {
   expect(loadConfig(ENVIRONMENT).publicUrl).toBe('https://wellmet.example');
 });

@@ -12,7 +12,7 @@ const server = await startTestServer();
 /** A second server that shares nothing but the database. */
 async function startPeerServer(configOverrides = {}) {
   const { config, logger } = server.dependencies;
-  const database = await openDatabase(config.databaseUrl, logger);
+  const database = await openDatabase(config, logger);
   const app = buildServer({ ...server.dependencies, database, config: { ...config, ...configOverrides } });
   const listener = await startListener(app, '127.0.0.1', 0);
   onTestFinished(async () => {
