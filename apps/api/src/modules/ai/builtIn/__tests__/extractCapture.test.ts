@@ -23,6 +23,12 @@ describe('name', () => {
     ['keeps a possessor who is the only person', "Lena's parents live in Bonn", 'Lena'],
     ['tells a German name from a city', 'In Kassel Özlem Acar kennengelernt', 'Özlem Acar'],
     ['keeps an occupational surname', 'met tom baker at the gym', 'Tom Baker'],
+    ['begins with a particle after an honorific', 'Herr Dr. von Plessen sucht einen Verwalter', 'von Plessen'],
+    ['follows a preposition and an honorific', 'Für Herrn Abendroth einen Raum buchen', 'Abendroth'],
+    ['has a dictated surname after a middle name', 'met hyun woo lee he needs a shop', 'Hyun Woo Lee'],
+    ['has a dictated surname before "is"', 'so ida berg mcgrath is a pharmacist', 'Ida Berg McGrath'],
+    ['keeps someone who recommends a thing', 'Ida Brandt recommended a book', 'Ida Brandt'],
+    ['is not in capitals', 'MET IDA BRANDT, PLUMBER', 'Ida Brandt'],
     ['is null for a pronoun', 'she is looking for a co-founder', null],
     ['is null for a description', 'met a woman who sells garden furniture she needs a van', null],
   ])('%s', (_rule, text, name) => {
@@ -36,6 +42,13 @@ describe('role and company', () => {
     ['Ida Brandt / Nordlicht AB / CFO', 'CFO', 'Nordlicht AB'],
     ['ida brandt works for blue harbor as a test engineer', 'test engineer', 'Blue Harbor'],
     ['Ida Brandt ist Vertriebsleiterin bei der Roth GmbH & Co. KG', 'Vertriebsleiterin', 'Roth GmbH & Co. KG'],
+    ['Met Emre, who is building his logistics startup Kargo', undefined, 'Kargo'],
+    ['Frau Özkan von der Sparkasse', undefined, 'Sparkasse'],
+    ["Nordlicht's new CFO, Ida Brandt", 'CFO', 'Nordlicht'],
+    ["Tom's sister Ida Brandt is a roofer", 'roofer', undefined],
+    ['ida is the ceo of umoya set up a meeting with her', 'ceo', 'Umoya'],
+    ['Met Ida. Her assistant will be in touch', undefined, undefined],
+    ['Met Ida Brandt, a perfumer from Grasse', 'perfumer', undefined],
     ['Ida used to be a banker, now a saddler', 'saddler', undefined],
     ['Met Ida at Slush, her husband is a dentist', undefined, undefined],
   ])('reads "%s"', (text, role, company) => {
@@ -53,6 +66,7 @@ describe('seeks', () => {
     ['omits a negated need', "Ida isn't looking for investors", []],
     ["omits the owner's need", 'Met Ida. I need a designer', []],
     ["omits a relative's need", 'Met Ida. Her husband is looking for a job', []],
+    ['ends at an emoji', 'Ida needs a nanny ❤️ great evening', ['needs a nanny']],
     ['ends before a task', 'ida needs a nanny call her tomorrow', ['needs a nanny']],
   ])('%s', (_rule, text, seeks) => {
     expect(extract(text).seeks).toEqual(seeks);

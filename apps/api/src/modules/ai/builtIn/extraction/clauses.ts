@@ -12,7 +12,7 @@ export interface Clause extends Span {
   /** The index after the cue. */
   bodyStart: number;
   subject: Subject;
-  /** The clause before this one, unless punctuation separates them. */
+  /** The clause before this one, unless punctuation or a new subject separates them. */
   previous?: Clause;
 }
 
@@ -50,7 +50,9 @@ export function splitClauses(note: Note, name: Span | undefined, excluded: Span[
     }
 
     const cue = isInSpan(name, index) ? undefined : matchCue(note, index);
-    const isNewSubject = index === name?.start && isNeedClause(open) && CONJUNCTIONS.hasWord(tokens[index - 1]);
+    // The contact's name opens a clause in "…needs a van and | Ida…" and "Tom's sister | Ida…".
+    const followsNeed = isNeedClause(open) && CONJUNCTIONS.hasWord(tokens[index - 1]);
+    const isNewSubject = index === name?.start && (followsNeed || open?.kind === 'family');
     // "aber" may follow a verb: "wohnt aber in Münster".
     const isAdverb = index === open?.bodyStart && isLinkWord(token) && cue?.value === 'aside';
     const isInNeed = cue && isNeedClause(open) && isPartOfNeed(tokens, cue, open.bodyStart);
@@ -67,7 +69,7 @@ export function splitClauses(note: Note, name: Span | undefined, excluded: Span[
       start: index,
       bodyStart,
       end,
-      previous: open,
+      previous: isNewSubject ? undefined : open,
     };
     open = { ...clause, subject: findSubject(note, clause) };
     clauses.push(open);

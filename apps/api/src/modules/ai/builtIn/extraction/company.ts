@@ -7,11 +7,14 @@ import {
   COMPANY_ARTICLES,
   COMPANY_LINKS_AFTER_NAME,
   COMPANY_LINKS_AFTER_ROLE,
+  COMPANY_NAME_LINKS,
   ORIGIN_LINKS,
   WORKPLACE_LINKS,
 } from '../vocabulary/links';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME } from '../vocabulary/nameCues';
-import { COMPANY_SUFFIXES, VENUE_WORDS } from '../vocabulary/organizations';
+import { COMPANY_NOUNS, COMPANY_SUFFIXES, OWNERSHIP_WORDS, VENUE_WORDS } from '../vocabulary/organizations';
+import { ROLE_ADJECTIVES } from '../vocabulary/professions';
+import { TASK_VERBS } from '../vocabulary/taskCues';
 import type { Clause } from './clauses';
 import { isInSpan, type Note, type Span } from './note';
 import { isFunctionWord, isLinkWord, isProperNoun } from './words';
@@ -20,6 +23,7 @@ import { isService, matchRoleNoun } from './roleNouns';
 
 const MAX_CASED_LENGTH = 6;
 const MAX_DICTATED_LENGTH = 2;
+const MAX_OWNERSHIP_DISTANCE = 4;
 
 function isCompanyWord(note: Note, index: number, start: number): boolean {
   const { tokens } = note;
@@ -31,7 +35,9 @@ function isCompanyWord(note: Note, index: number, start: number): boolean {
   if (note.isCased) return isCapitalized(token) && !isFunctionWord(token);
 
   const isNoun = isProperNoun(note, index) || (index > start && CLAUSE_CUES.matchAt(tokens, index)?.value === 'family');
-  return index - start < MAX_DICTATED_LENGTH && isNoun && !matchRoleNoun(tokens, index);
+  return (
+    index - start < MAX_DICTATED_LENGTH && isNoun && !matchRoleNoun(tokens, index) && !TASK_VERBS.matchAt(tokens, index)
+  );
 }
 
 function hasCompanySuffix({ tokens }: Note, company: Span | undefined): boolean {
@@ -102,12 +108,24 @@ function readEmployer(note: Note, { kind, bodyStart, subject }: Clause): Span | 
 
 /** "Quillstack's CTO" */
 function readCompanyBeforeRole(note: Note, role: Role): Span | undefined {
-  const end = role.start - 1;
+  const end = skipTokensBackward(note.tokens, role.start, (token) => ROLE_ADJECTIVES.hasWord(token)) - 1;
   if (note.tokens[end]?.key !== "'s" || role.kind !== 'position') return undefined;
   const start = skipTokensBackward(note.tokens, end, (_token, index) => {
     return end - index <= MAX_DICTATED_LENGTH && isProperNoun(note, index);
   });
   return start < end ? { start, end } : undefined;
+}
+
+/** "his logistics startup Kargo", "ihre Agentur Nordlicht" */
+function readOwnCompany(note: Note): Span | undefined {
+  const { tokens } = note;
+  return COMPANY_NOUNS.matchAll(tokens)
+    .filter(({ start }) => {
+      const lead = tokens.slice(Math.max(0, start - MAX_OWNERSHIP_DISTANCE), start);
+      return lead.some((token) => OWNERSHIP_WORDS.hasWord(token));
+    })
+    .map(({ end }) => readCompany(note, COMPANY_NAME_LINKS.skipPhrases(tokens, end)))
+    .find(Boolean);
 }
 
 export function findCompany(
@@ -121,6 +139,7 @@ export function findCompany(
     ...clauses.map((clause) => readEmployer(note, clause)),
     name && readCompanyAfterName(note, name, role),
     role && readCompanyBeforeRole(note, role),
+    readOwnCompany(note),
   ];
   return candidates.find((company) => company && !isInSpan(name, company.start));
 }

@@ -46,7 +46,8 @@ export function extractCapture(input: ExtractCaptureInput): ExtractCaptureOutput
   return {
     person: {
       name: name ? formatProperNoun(note, name) : null,
-      company: company && formatProperNoun(note, company),
+      // In an uppercase note, a company may be an acronym.
+      company: company && (note.isUppercase ? getSpanLine(note, company) : formatProperNoun(note, company)),
       role: role && getSpanLine(note, role),
     },
     seeks: listSentences(note, seeks),

@@ -96,13 +96,14 @@ function scoreName(note: Note, span: Span, contentStart: number): number {
   const cueBefore = CUES_BEFORE_NAME.matchBefore(tokens, leadIndex)?.value;
   const cueAfter = CUES_AFTER_NAME.matchAt(tokens, span.end)?.value;
   const hasFirstName = isFirstName(note, span.start);
+  const hasHonorific = HONORIFICS.hasWord(tokens[span.start - 1]);
   const isFirst = leadIndex <= contentStart;
   const isSubject = hasPredicate(tokens, span.end);
   const taskObjectWeight = getTaskObjectWeight(note, span, leadIndex);
 
   const evidence: [isPresent: boolean, weight: number][] = [
     [hasFirstName, 3],
-    [HONORIFICS.hasWord(tokens[span.start - 1]), 4],
+    [hasHonorific, 4],
     [span.end - span.start > 1, note.isCased ? 3 : 1],
     [cueBefore === 'contact' || cueAfter === 'contact', 3],
     [taskObjectWeight > 0, taskObjectWeight],
@@ -110,7 +111,8 @@ function scoreName(note: Note, span: Span, contentStart: number): number {
     [isSubject, 2],
     [!isSubject && (isBoundary(tokens[span.end]) || (isFirst && isFunctionWord(tokens[span.end]))), 1],
     [cueBefore === 'referrer' || cueAfter === 'referrer', -6],
-    [cueBefore === 'organization' && taskObjectWeight < 3, hasFirstName ? -2 : -5],
+    [cueAfter === 'possibleReferrer', -4],
+    [cueBefore === 'organization' && taskObjectWeight < 3 && !hasHonorific, hasFirstName ? -1 : -5],
     [isPossessor(tokens, span.end), -4],
     [cueBefore !== 'contact' && taskObjectWeight === 0 && isInNeed(tokens, leadIndex), -4],
     [isOtherNoun(note, span), -5],

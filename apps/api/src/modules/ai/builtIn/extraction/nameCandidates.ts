@@ -3,12 +3,13 @@ import { hasEnding, isCapitalized, isSentenceEnd, isWord } from '../text/tokens'
 import { CITIES } from '../vocabulary/cities';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
 import { FIRST_NAMES } from '../vocabulary/firstNames';
-import { AUXILIARIES, DETERMINERS } from '../vocabulary/grammar';
+import { AUXILIARIES, COPULAS, DETERMINERS } from '../vocabulary/grammar';
 import {
   AMBIGUOUS_PARTICLES,
   CUES_AFTER_NAME,
   CUES_BEFORE_NAME,
   HONORIFICS,
+  MIDDLE_NAMES,
   NAME_PARTICLES,
   NAME_SUFFIXES,
   NON_NAME_ENDINGS,
@@ -71,6 +72,15 @@ function isRoleAfterName({ tokens }: Note, index: number, partCount: number): bo
   return partCount > 1 || !(WORD_SURNAMES.hasWord(tokens[index]) || startsPredicate || isTitleCase);
 }
 
+/** A third dictated word is a surname after a middle name, or as the last word of a subject. Otherwise it is a company or city. */
+function isThirdDictatedPart(note: Note, index: number): boolean {
+  const { tokens } = note;
+  if (CITIES.hasWord(tokens[index])) return false;
+  if (isFirstName(note, index - 1) || MIDDLE_NAMES.hasWord(tokens[index - 1])) return true;
+  const precedesCue = CLAUSE_CUES.hasWord(tokens[index + 1]) && !isFirstName(note, index - 2);
+  return (precedesCue || COPULAS.hasWord(tokens[index + 1])) && !hasEnding(tokens[index], NON_NAME_ENDINGS);
+}
+
 function canContinueName(note: Note, index: number, partCount: number): boolean {
   const { tokens } = note;
   const token = tokens[index];
@@ -83,9 +93,7 @@ function canContinueName(note: Note, index: number, partCount: number): boolean 
     const isSurname = partCount === 1 && isCapitalized(token) && !CLAUSE_CUES.hasWord(token) && !isDueDate;
     return isSurname || isInitial(note, index) || isProperNoun(note, index);
   }
-  const endsSubject =
-    CLAUSE_CUES.hasWord(tokens[index + 1]) && !isFirstName(note, index - 2) && !hasEnding(token, NON_NAME_ENDINGS);
-  const hasMiddleName = partCount === 2 && (isFirstName(note, index - 1) || endsSubject) && !CITIES.hasWord(token);
+  const hasMiddleName = partCount === 2 && isThirdDictatedPart(note, index);
   if (partCount === 1 && isFirstName(note, index - 1) && WORD_SURNAMES.hasWord(token)) return true;
   return (partCount === 1 || hasMiddleName) && isProperNoun({ ...note, isCased: false }, index);
 }
@@ -98,9 +106,8 @@ function skipParticles(note: Note, index: number, partCount: number): number {
   const isPatronymic = tokens[index]?.key === 'bin' && isFirstName(note, surnameIndex);
   if (isPatronymic || !AMBIGUOUS_PARTICLES.hasWord(tokens[index])) return surnameIndex;
 
-  const hasSurname =
-    (partCount > 1 && !isFirstName(note, index - 1)) ||
-    (HONORIFICS.hasWord(tokens[index - 2]) && !isFirstName(note, index - 1));
+  const isAfterHonorific = partCount === 1 && HONORIFICS.hasWord(tokens[index - 2]);
+  const hasSurname = (partCount > 1 || isAfterHonorific) && !isFirstName(note, index - 1);
   const isCompany = tokens.slice(surnameIndex, surnameIndex + 2).some((token) => COMPANY_SUFFIXES.hasWord(token));
   const isArticle = !note.isCased && DETERMINERS.hasWord(tokens[surnameIndex - 1]);
   return hasSurname || isCompany || isArticle ? index : surnameIndex;
@@ -108,9 +115,11 @@ function skipParticles(note: Note, index: number, partCount: number): number {
 
 /** Returns the words at `start` that have the form of a person's name. */
 export function readNameCandidate(note: Note, start: number): Span | undefined {
-  if (!canStartName(note, start)) return undefined;
+  // After an honorific, a name may begin with its particle: "Herr von Plessen".
+  const firstIndex = HONORIFICS.hasWord(note.tokens[start - 1]) ? skipParticles(note, start, 0) : start;
+  if (!canStartName(note, firstIndex)) return undefined;
 
-  let end = start + 1;
+  let end = firstIndex + 1;
   for (let partCount = 1; partCount < MAX_PART_COUNT; partCount += 1) {
     if (NAME_SUFFIXES.hasWord(note.tokens[end])) return { start, end: end + 1 };
     const surnameIndex = skipParticles(note, end, partCount);

@@ -9,7 +9,7 @@ import {
 } from '../text/tokens';
 import { CITIES } from '../vocabulary/cities';
 import { DATE_WORDS } from '../vocabulary/dates';
-import { CONJUNCTIONS, INDEFINITE_ARTICLES, NEGATIONS, OWNER_POSSESSIVES } from '../vocabulary/grammar';
+import { CONJUNCTIONS, INDEFINITE_ARTICLES, NEGATIONS, POSSESSIVES } from '../vocabulary/grammar';
 import { DEPARTMENT_LINKS, SPECIALITY_LINKS } from '../vocabulary/links';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, DEPARTMENTS, VENUE_WORDS } from '../vocabulary/organizations';
@@ -51,7 +51,9 @@ function matchAgentNoun(note: Note, phrase: Span, name: Span | undefined): Role 
   const next = tokens[phrase.end];
   if (isOrdinaryWord(token) || !hasEnding(token, AGENT_ENDINGS)) return undefined;
 
-  const isApposition = note.isCased && !isCapitalized(token) && name?.end === phrase.start - 1;
+  const commaIndex = phrase.start - (INDEFINITE_ARTICLES.hasWord(tokens[phrase.start - 1]) ? 2 : 1);
+  const isApposition =
+    note.isCased && !isCapitalized(token) && name?.end === commaIndex && isBoundary(tokens[commaIndex]);
   const isIntroduced = isApposition || ROLE_INTRODUCERS.matchBefore(tokens, phrase.start) !== undefined;
   return isIntroduced && (isBoundary(next) || isOrdinaryWord(next)) ? { ...phrase, kind: 'profession' } : undefined;
 }
@@ -90,8 +92,7 @@ function extendOverSubject(note: Note, role: Role): Role {
 function isOtherUse({ tokens }: Note, role: Role, name: Span | undefined): boolean {
   const lead = tokens.slice(Math.max(0, role.start - 2), role.start);
   const isHonorific = HONORIFICS.hasWord(tokens[role.start]) && name?.start === role.end;
-  const isSomeoneElse =
-    OWNER_POSSESSIVES.hasWord(lead.at(-1)) && name?.start !== role.end && name?.start !== role.end + 1;
+  const isSomeoneElse = POSSESSIVES.hasWord(lead.at(-1)) && name?.start !== role.end && name?.start !== role.end + 1;
   const isInPlaceName = CUES_BEFORE_NAME.matchBefore(tokens, role.start)?.value === 'organization';
   const isObjectOfVerb =
     INDEFINITE_ARTICLES.hasWord(lead[1]) && hasEnding(lead[0], ['ing']) && !isOrdinaryWord(lead[0]);

@@ -1,8 +1,16 @@
+import type { TaskKind } from '../../schemas';
 import { isDateToken, skipDate } from '../text/dates';
 import { isBoundary, isSentenceEnd, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
 import { BIRTHDAY_CUES, DATE_CONNECTORS } from '../vocabulary/dates';
 import { AUXILIARIES, DETERMINERS, DISCOURSE_WORDS, OBJECT_PRONOUNS } from '../vocabulary/grammar';
+import type { Span } from './note';
+
+export interface TaskClause extends Span {
+  kind: TaskKind;
+  /** Where the title begins: after "remind me to" or "I should". */
+  titleStart: number;
+}
 
 export const MAX_TASK_LENGTH = 24;
 
@@ -40,4 +48,11 @@ export function findDetachedDateStart(tokens: Token[], start: number): number {
   const dateStart = findLeadStart(tokens, start - 1);
   const standsAlone = isBoundary(tokens[dateStart - 1]) && tokens[dateStart - 1]?.key !== ':';
   return standsAlone && !tokens.slice(start, start + MAX_TASK_LENGTH).some(isDateToken) ? dateStart : start;
+}
+
+/** Returns the end of a date that follows `end`, with or without a comma, or `end` when there is none. */
+export function skipTrailingDate(tokens: Token[], end: number): number {
+  const dateStart = tokens[end]?.key === ',' ? end + 1 : end;
+  const dateEnd = skipDate(tokens, dateStart);
+  return dateEnd > dateStart ? dateEnd : end;
 }

@@ -16,7 +16,7 @@ import {
 } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, NAME_PARTICLES } from '../vocabulary/nameCues';
 import { ROLE_ADJECTIVES } from '../vocabulary/professions';
-import { CLAUSE_FINAL_TASK_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
+import { CLAUSE_FINAL_TASK_VERBS, COMMITMENTS, DOCUMENTS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import { getSpanLine, type Note, type Span } from './note';
 
 const MAX_PLACE_LENGTH = 3;
@@ -36,6 +36,8 @@ const FUNCTION_WORD_TABLES = [
 const CONTENT_WORD_TABLES = [
   CLAUSE_CUES,
   CLAUSE_FINAL_TASK_VERBS,
+  COMMITMENTS,
+  DOCUMENTS,
   COMMON_NOUNS,
   COMMON_WORDS,
   CUES_AFTER_NAME,
@@ -77,17 +79,17 @@ export function readPlace(note: Note, start: number): Span | undefined {
   return end > start ? { start, end } : undefined;
 }
 
-/** Returns the text of `span`, capitalized if it was written in lowercase. */
+/** Returns the text of `span`, capitalized if it was written in one case throughout. */
 export function formatProperNoun(note: Note, span: Span): string {
   const line = getSpanLine(note, span);
   if (/\p{Lu}/u.test(line.slice(1)) && note.isCased) return line;
 
-  return line
+  return (note.isUppercase ? line.toLowerCase() : line)
     .split(' ')
     .map((word, index) =>
       index > 0 && NAME_PARTICLES.hasWord({ key: word })
         ? word
-        : word.replace(/(?<=^|-|^[od]['’])[^ß\P{Ll}]/gu, (letter) => letter.toUpperCase()),
+        : word.replace(/(?<=^|-|^mc|^[od]['’])[^ß\P{Ll}]/gu, (letter) => letter.toUpperCase()),
     )
     .join(' ');
 }

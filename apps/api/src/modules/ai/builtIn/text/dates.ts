@@ -1,6 +1,20 @@
 import { TZDate } from '@date-fns/tz';
 import { en as chronoEnglish, type ParsedComponents } from 'chrono-node';
-import { addMonths, addWeeks, endOfMonth, format, isSameDay, isValid, max, setDate, startOfMonth } from 'date-fns';
+import {
+  addISOWeekYears,
+  addMonths,
+  addWeeks,
+  endOfMonth,
+  format,
+  getISOWeek,
+  isSameDay,
+  isValid,
+  max,
+  setDate,
+  setISOWeek,
+  startOfISOWeek,
+  startOfMonth,
+} from 'date-fns';
 import { z } from 'zod';
 
 import { type Birthday, birthdaySchema } from '../../../../core/fields';
@@ -12,13 +26,20 @@ const BIRTHDAY_REFERENCE = new Date(2000, 6, 1, 12);
 
 const MIDDLE_OF_MONTH = 15;
 
+const DURATION_PATTERN = /(?:in )?\b(\d{1,3}) ?(d|days?|w|wks?|weeks?|mos?|mths?|months?)\b(?! ago)/;
+const DURATION_UNITS: Record<string, string> = { d: 'days', w: 'weeks', m: 'months' };
+
+/** "15", "15th", "15.1.", "2027-01-15" and "2wks" */
+const NUMERIC_DATE_PATTERN = /^\d[\d./-]*(?:st|nd|rd|th|d|days?|w|wks?|weeks?|mos?|mths?)?$/;
+
 export function isDateToken(token: Token | undefined): boolean {
   if (!token) return false;
-  return (
-    DATE_WORDS.hasWord(token) ||
-    CAPITALIZED_DATE_WORDS.has(token.text) ||
-    /^\d[\d./-]*(?:st|nd|rd|th)?$/.test(token.key)
-  );
+  return DATE_WORDS.hasWord(token) || CAPITALIZED_DATE_WORDS.has(token.text) || NUMERIC_DATE_PATTERN.test(token.key);
+}
+
+/** True for a number in digits or in words. */
+export function isNumberToken(token: Token | undefined): boolean {
+  return token !== undefined && /^\d+$/.test(DATE_WORDS.matchAt([token], 0)?.value ?? token.key);
 }
 
 /** Returns the end of the date expression at `start` ("by next Friday"), or `start` when there is none. */
@@ -31,6 +52,11 @@ export function skipDate(tokens: Token[], start: number): number {
     index = phraseEnd ?? index + 1;
   }
   return end;
+}
+
+/** Returns the index of the "by" in "by Friday", or -1. */
+export function findDeadlineIndex(tokens: Token[]): number {
+  return tokens.findIndex((token, index) => DEADLINE_WORDS.hasWord(token) && skipDate(tokens, index) > index);
 }
 
 /** Spells out the month, since chrono-node reads "14.3." as a version number and "4/3" month first everywhere. */
@@ -47,22 +73,30 @@ function joinSpokenYear(text: string): string {
   return text.replace(/\b19 ([2-9])0(?: ([1-9]))?\b/, (_match, tens: string, ones = '0') => `19${tens}${ones}`);
 }
 
-/** Shorthand drops the "in" of a duration and the space before its unit: "follow up 2wks". */
+/** Shorthand drops the "in" of a duration and abbreviates its unit: "follow up 2wks". */
 function completeDuration(text: string): string {
-  return text
-    .replace(/(?:in )?\b(\d{1,3}) ?(days?|weeks?|wks?|months?)\b(?! ago)/, 'in $1 $2')
-    .replace(/\bwks?\b/, 'weeks');
+  return text.replace(
+    DURATION_PATTERN,
+    (_match, count: string, unit: string) => `in ${count} ${DURATION_UNITS[unit.charAt(0)]}`,
+  );
+}
+
+/** chrono-node reads "Tuesday next week", but not "next week on Tuesday". */
+function moveWeekdayFirst(text: string): string {
+  return text.replace(/\bnext week (?:on |am )?(\w+day)\b/, '$1 next week');
+}
+
+function translateWord({ text, key }: Token, timeZone: string): string {
+  const isGermanOrdinal = /^\d{1,2}\.$/.test(text);
+  return isGermanOrdinal ? `${key}th` : (CAPITALIZED_DATE_WORDS.get(text) ?? spellNumericDate(key, timeZone));
 }
 
 function translateDateWords(tokens: Token[], timeZone: string): string {
   const words: string[] = [];
   for (let index = 0; index < tokens.length;) {
+    const token = tokens[index];
     const match = DATE_WORDS.matchAt(tokens, index);
-    const key = tokens[index]?.key ?? '';
-    if (key !== 'the')
-      words.push(
-        match?.value ?? CAPITALIZED_DATE_WORDS.get(tokens[index]?.text ?? '') ?? spellNumericDate(key, timeZone),
-      );
+    if (token && token.key !== 'the') words.push(match?.value ?? translateWord(token, timeZone));
     index = match?.end ?? index + 1;
   }
   return joinSpokenYear(words.join(' '));
@@ -70,9 +104,17 @@ function translateDateWords(tokens: Token[], timeZone: string): string {
 
 /** "on the 20th", which chrono-node does not parse without a month. */
 function parseDayOfMonth(text: string, reference: Date): Date | undefined {
-  const day = Number(/\b(?:on|by|am|bis|zum) (\d{1,2})(?:st|nd|rd|th)?$/.exec(text)?.[1]);
+  const day = Number(/\b(?:on|by|before|after|am|bis|zum|dem) (\d{1,2})(?:st|nd|rd|th)\b/.exec(text)?.[1]);
   const date = setDate(addMonths(startOfMonth(reference), day < reference.getDate() ? 1 : 0), day);
   return date.getDate() === day ? date : undefined;
+}
+
+/** "KW 5" is the Monday of that ISO week, or the reference date during it. */
+function parseCalendarWeek(text: string, reference: Date): Date | undefined {
+  const week = Number(/\bcalendar week (\d{1,2})\b/.exec(text)?.[1]);
+  if (!week) return undefined;
+  const dateInYear = addISOWeekYears(reference, week < getISOWeek(reference) ? 1 : 0);
+  return max([startOfISOWeek(setISOWeek(dateInYear, week)), reference]);
 }
 
 /** "next month", "in March", "mid March" and "end of March" */
@@ -83,29 +125,25 @@ function findDateInMonth(text: string, month: ParsedComponents, reference: Date)
   return text.includes('middle') ? max([setDate(date, MIDDLE_OF_MONTH), reference]) : date;
 }
 
-function findDueDate(text: string, reference: Date): Date | undefined {
+function parseWithChrono(text: string, reference: Date): Date | undefined {
   const dates = chronoEnglish.parse(text, reference, { forwardDate: true }).map((result) => result.start);
   const date = dates.find((start) => start.isCertain('day') || start.isCertain('weekday'));
   const month = dates.find((start) => start.isCertain('month'));
-  if (!date) return month ? findDateInMonth(text, month, reference) : parseDayOfMonth(text, reference);
+  if (!date) return month ? findDateInMonth(text, month, reference) : undefined;
   // Said on a Wednesday, "on Wednesday" is a week away.
-  return !date.isCertain('day') &&
-    date.isCertain('weekday') &&
-    isSameDay(date.date(), reference) &&
-    !text.includes('this ')
-    ? addWeeks(reference, 1)
-    : date.date();
+  const isTodaysWeekday = !date.isCertain('day') && isSameDay(date.date(), reference);
+  return isTodaysWeekday && !text.includes('this ') ? addWeeks(reference, 1) : date.date();
 }
 
 /** Returns the calendar date that `tokens` name, counted forward from the capture's date in `timeZone`. */
 export function parseDueDate(tokens: Token[], capturedAt: string, timeZone: string): string | undefined {
   const captureTime = new TZDate(capturedAt, timeZone);
   const reference = new Date(captureTime.getFullYear(), captureTime.getMonth(), captureTime.getDate(), 12);
-  const deadlineIndex = tokens.findIndex(
-    (token, index) => DEADLINE_WORDS.hasWord(token) && skipDate(tokens, index) > index,
-  );
-  const text = translateDateWords(tokens.slice(Math.max(0, deadlineIndex)), timeZone);
-  const dueDate = findDueDate(completeDuration(text), reference);
+  const text = translateDateWords(tokens.slice(Math.max(0, findDeadlineIndex(tokens))), timeZone);
+  const dueDate =
+    parseCalendarWeek(text, reference) ??
+    parseWithChrono(moveWeekdayFirst(completeDuration(text)), reference) ??
+    parseDayOfMonth(text, reference);
   return dueDate && isValid(dueDate) ? z.iso.date().safeParse(format(dueDate, 'yyyy-MM-dd')).data : undefined;
 }
 

@@ -1,6 +1,6 @@
 import removeAccents from 'remove-accents';
 
-import { ABBREVIATIONS, HESITATIONS } from '../vocabulary/spelling';
+import { ABBREVIATIONS, HESITATIONS, SEPARABLE_PREFIXES } from '../vocabulary/spelling';
 
 export interface Token {
   text: string;
@@ -13,24 +13,34 @@ export interface Token {
 
 const EMAIL = String.raw`[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,4}`;
 const NUMERIC_DATE = String.raw`\d{1,2}[./]\d{1,2}(?:[./]\d{2,4}|\.)?(?![\p{L}\d])`;
+const TIME = String.raw`\d{1,2}:\d{2}(?:[ap]m)?`;
 const ORDINAL = String.raw`\d{1,2}\.(?= )`;
-const SLASH_ABBREVIATION = String.raw`f/up?\b|w/`;
+const SLASH_ABBREVIATION = String.raw`f/up?\b|c/b\b|w/`;
+const DATE_PREFIX = String.raw`mid-`;
 const INITIAL = String.raw`(?<!series |serie |plan )\p{L}`;
 const ABBREVIATION = String.raw`(?:${INITIAL}|${ABBREVIATIONS.join('|')})\.(?!\p{L}{2})`;
 const CLITIC = String.raw`(?:['’](?:s|d|ll|re|ve|m)|-based)(?![\p{L}\p{M}])`;
 const WORD = String.raw`[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|(?!${CLITIC})['’&-](?=[\p{L}\p{N}])|\.(?=(?:io|ai|com|de|js)\b))*`;
-const SYMBOL = String.raw`[-=]>|\n|\S`;
+const SYMBOL = String.raw`[-=]>|\n|[^\s\p{Variation_Selector}\p{Join_Control}\p{Emoji_Modifier}]`;
 
 const TOKEN_PATTERN = new RegExp(
-  [EMAIL, NUMERIC_DATE, ORDINAL, SLASH_ABBREVIATION, ABBREVIATION, CLITIC, WORD, SYMBOL].join('|'),
+  [EMAIL, NUMERIC_DATE, TIME, ORDINAL, SLASH_ABBREVIATION, DATE_PREFIX, ABBREVIATION, CLITIC, WORD, SYMBOL].join('|'),
   'giu',
 );
 
 const SENTENCE_ENDS = new Set(['.', '!', '?', ';', '\n', '…']);
 const SEPARATORS = new Set([',', '-', '–', '—', '/', '|', '(', ')', ':', '->', '=>', '→', '•', '·']);
 
+const EMOJI = /^\p{Extended_Pictographic}/u;
+const ZU_INFIX = new RegExp(`(?<=^(?:${SEPARABLE_PREFIXES.join('|')}))zu(?=\\p{L}{3,}n$)`, 'iu');
+
+/** German puts the "zu" of an infinitive inside a separable verb: "anzurufen" is "anrufen". */
+export function removeZuInfix(word: string): string {
+  return word.replace(ZU_INFIX, '');
+}
+
 function foldWord(word: string): string {
-  return removeAccents(word.normalize('NFC').toLowerCase())
+  return removeAccents(removeZuInfix(word.normalize('NFC').toLowerCase()))
     .replaceAll('ß', 'ss')
     .replaceAll('’', "'")
     .replace(/(?<=.)\.$/, '')
@@ -61,9 +71,9 @@ export function isSentenceEnd(token: Token | undefined): boolean {
   return token !== undefined && SENTENCE_ENDS.has(token.key);
 }
 
-/** True for punctuation that ends a phrase, and beyond either end of the text. */
+/** True for punctuation or an emoji, which end a phrase, and beyond either end of the text. */
 export function isBoundary(token: Token | undefined): boolean {
-  return token === undefined || SENTENCE_ENDS.has(token.key) || SEPARATORS.has(token.key);
+  return token === undefined || SENTENCE_ENDS.has(token.key) || SEPARATORS.has(token.key) || EMOJI.test(token.key);
 }
 
 /** Returns the verbatim part of `text` from the first to the last of `tokens`. */

@@ -51,7 +51,7 @@ export const CLAUSE_CUES = new PhraseTable({
     works|working|work at|for|with|@, teaches|lectures at, employed at|by, joined, founded, co-founded, cofounded
     company|firm|startup|agency is called, company|firm|startup|agency called, his|her company|firm|startup|agency
     arbeitet bei|beim|für|an|am|im, angestellt bei, lehrt an, gründete, firma, seine|ihre firma|agentur
-    's company|firm|startup|agency, his|her team|job at, sein|ihr startup|unternehmen`,
+    company :, 's company|firm|startup|agency, his|her team|job at, sein|ihr startup|unternehmen`,
   identity: 'works|working|work as|in, arbeitet, tätig als, von beruf',
   past: `
     used to, former, formerly, previously, ex, already found|has|hired|got, found|hired a|an|one, was looking for

@@ -29,4 +29,4 @@ export const COMMON_WORDS = definePhrases(`
   letzte, letzten, abend, mittag, früh, später, bald, zufällig, gespräch, telefonat, kaffee, bier, essen, typ, typen, mann
   dame, freund, freundin, kollege, kollegin, nachbar, nachbarin, namen, notiz, kommt, soll, muss, stellt, findet, saß
   geredet, gequatscht, unterhalten, nettes, tolles, gutes, kurzes, spannendes, langes, hallo, danke, merk, merke, notiere
-  speichere, geburtstag, geboren, vergessen, versprochen, erinnere, endlich, zusammen, weiß`);
+  speichere, phd, mba, msc, zwar, nb, mtg, update, denk, denke, dran, daran, deadline, frist, geburtstag, geboren, vergessen, versprochen, erinnere, endlich, zusammen, weiß`);

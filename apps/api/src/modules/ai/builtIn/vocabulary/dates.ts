@@ -1,67 +1,42 @@
 import { definePhrases, PhraseTable } from '../text/PhraseTable';
-
-const NUMBER_WORDS = {
-  1: 'one, first, erste|ersten|erster',
-  2: 'two, second, a couple of, a couple, couple of, zwei, zweite|zweiten|zweiter',
-  3: 'three, third, a few, drei, ein paar, dritte|dritten|dritter',
-  4: 'four, fourth, vier, vierte|vierten|vierter',
-  5: 'five, fifth, fünf, fünfte|fünften|fünfter',
-  6: 'six, sixth, sechs, sechste|sechsten|sechster',
-  7: 'seven, seventh, sieben, siebte|siebten|siebter',
-  8: 'eight, eighth, acht, achte|achten|achter',
-  9: 'nine, ninth, neun, neunte|neunten|neunter',
-  10: 'ten, tenth, zehn, zehnte|zehnten|zehnter',
-  11: 'eleven, eleventh, elf, elfte|elften|elfter',
-  12: 'twelve, twelfth, zwölf, zwölfte|zwölften|zwölfter',
-  13: 'thirteenth, dreizehnten|dreizehnter',
-  14: 'fourteen, fourteenth, vierzehn, vierzehnten|vierzehnter',
-  15: 'fifteenth, fünfzehnten|fünfzehnter',
-  16: 'sixteenth, sechzehnten|sechzehnter',
-  17: 'seventeenth, siebzehnten|siebzehnter',
-  18: 'eighteenth, achtzehnten|achtzehnter',
-  19: 'nineteen, nineteenth, neunzehnten|neunzehnter',
-  20: 'twentieth, zwanzigsten|zwanzigster',
-  21: 'twenty first, twenty-first, einundzwanzigsten|einundzwanzigster',
-  22: 'twenty second, twenty-second, zweiundzwanzigsten|zweiundzwanzigster',
-  23: 'twenty third, twenty-third, dreiundzwanzigsten|dreiundzwanzigster',
-  24: 'twenty fourth, twenty-fourth, vierundzwanzigsten|vierundzwanzigster',
-  25: 'twenty fifth, twenty-fifth, fünfundzwanzigsten|fünfundzwanzigster',
-  26: 'twenty sixth, twenty-sixth, sechsundzwanzigsten|sechsundzwanzigster',
-  27: 'twenty seventh, twenty-seventh, siebenundzwanzigsten|siebenundzwanzigster',
-  28: 'twenty eighth, twenty-eighth, achtundzwanzigsten|achtundzwanzigster',
-  29: 'twenty ninth, twenty-ninth, neunundzwanzigsten|neunundzwanzigster',
-  30: 'thirty, thirtieth, dreißigsten|dreißigster',
-  31: 'thirty first, thirty-first, einunddreißigsten|einunddreißigster',
-  40: 'forty',
-  50: 'fifty',
-  60: 'sixty',
-  70: 'seventy',
-  80: 'eighty',
-  90: 'ninety',
-};
+import { CARDINAL_WORDS, ORDINAL_WORDS } from './numbers';
 
 /** Maps German, spoken and abbreviated date words to the English that chrono-node parses. */
 export const DATE_WORDS = new PhraseTable<string>({
-  ...NUMBER_WORDS,
-  today: 'today, tonight, this morning|afternoon|evening, eod, end of day, heute, heute morgen|abend|nachmittag',
-  tomorrow: 'tomorrow, tmrw, tmr, tmw, tomo, 2moro, morgen, morgen früh',
+  ...CARDINAL_WORDS,
+  ...ORDINAL_WORDS,
+  today:
+    'today, tonight, 2day, in an hour, in einer stunde, heut, cob, this morning|afternoon|evening, eod, end of day, heute, heute morgen|abend|nachmittag',
+  tomorrow:
+    'tomorrow, first thing tomorrow, tomorrow morning|afternoon|evening|night, tmrw, tmr, tmw, tomo, tmrow, tomorow, tommorow, tommorrow, 2moro, 2mrw, morgen, morgen früh|vormittag|mittag|nachmittag|abend',
   'in 2 days': 'day after tomorrow, übermorgen',
-  'in 1 week': 'in a week, in einer woche',
+  'in 1 week': 'in a week, in einer woche, in about|like|around a week, a week from now|today, this time next week',
   'in 2 weeks': 'in a fortnight, übernächste woche, week after next',
-  'in 1 month': 'in a month, in einem monat',
-  'this friday': 'this week|wk, diese woche, end of the|this week, end of week, eow, ende der|dieser woche',
-  'end of the month': 'end of the|this month, end of month, eom, ende des monats, monatsende',
-  'end of': 'end of, late, ende',
-  middle: 'middle of, mid, mitte',
-  next: 'next, nxt, nächste|nächsten|nächster|nächstes, kommende',
-  days: 'day, days, tag, tage, tagen',
+  'in 1 month': 'in a month, in einem monat, in about|like|around a month, a month from now|today',
+  'in 6 months': 'in half a year, in einem halben jahr',
+  'this friday':
+    'this week|wk, diese|dieser woche, before the weekend, vor dem wochenende, end of wk, end of the|this week, end of week, eow, ende der|dieser woche',
+  'monday next week': 'early next week|wk, start|beginning of next week, anfang nächster|kommender woche',
+  'wednesday next week': 'mid next week|wk, middle of next week, mitte nächster|kommender woche',
+  'friday next week': 'end of next week|wk, late next week|wk, ende nächster|kommender woche',
+  'end of the month':
+    'end of the|this month, end of month, month end, month-end, eom, ende des|dieses monats, monatsende',
+  'end of': 'end of, end, late, ende',
+  middle: 'middle of, mid, mid-, mitte',
+  next: 'next, nxt, nä., nächste|nächsten|nächster|nächstes, kommende|kommender',
+  by: 'no later than',
+  morning: 'morning, früh, vormittag, vormittags',
+  afternoon: 'afternoon, nachmittag, nachmittags',
+  evening: 'evening, abend, abends',
+  'calendar week': 'kw, cw, kalenderwoche',
+  days: 'day, days, days time, tag, tage, tagen',
   week: 'week, wk, woche',
-  weeks: 'weeks, wks, wochen',
+  weeks: "weeks, weeks time, weeks ' time, wks, wochen",
   month: 'month, monat',
   months: 'months, mths, mos, monate, monaten',
   year: 'year, jahr',
   weekend: 'weekend, wknd, wochenende',
-  monday: 'monday, mon, montag, mo',
+  monday: 'monday, mon, montag, mo, after the weekend, nach dem wochenende, montagmorgen, montagfrüh',
   tuesday: 'tuesday, tue, tues, dienstag, di',
   wednesday: 'wednesday, wed, weds, mittwoch, mi',
   thursday: 'thursday, thu, thur, thurs, donnerstag, bis|am do',
@@ -93,12 +68,16 @@ export const CAPITALIZED_DATE_WORDS = new Map([
 ]);
 
 /** The date after one of these is the due date, whichever other date the task names. */
-export const DEADLINE_WORDS = definePhrases('by, before, bis, spätestens');
+export const DEADLINE_WORDS = definePhrases('by, before, deadline, bis, spätestens, frist');
 
 /** Words that join the parts of a date, or lead into one. */
 export const DATE_CONNECTORS = definePhrases(`
-  on, the, of, in, by, before, until, this, early, am, bis, den, dem, zum, spätestens, diese, diesen, kommenden, anfang
-  morning, afternoon, evening, früh, vormittag, nachmittag`);
+  on, the, of, in, within, deadline, frist, due, around, after, coming, later, sometime, latest, start, beginning, innerhalb, ab
+  by, before, until, this, early, am, bis, den, dem, zum, spätestens, diese, diesen, kommenden, anfang
+  at, from, about, like, etwa, ca., gegen, +, nach, for, für`);
+
+/** In a task, these stand for the date that was named before it. */
+export const DATE_REFERENCES = definePhrases('then, that day, on the day, dann, an dem tag');
 
 /** After "birthday", these name a thing whose date is not the birthday. */
 export const BIRTHDAY_ITEMS = definePhrases('present, gift, card, cake, party, dinner, drinks');

@@ -18,8 +18,10 @@ export const PREPOSITIONS = definePhrases(`
 export const CONJUNCTIONS = definePhrases('and, or, but, plus, &, +, und, oder, aber, sowie');
 
 export const AUXILIARIES = definePhrases(`
-  is, are, am, was, were, be, been, being, has, have, had, will, would, do, 's, 're, 'm, 'd, 've, 'll
+  is, are, am, was, were, be, been, being, has, have, had, will, would, do, gonna, 's, 're, 'm, 'd, 've, 'll
   ist, sind, bin, war, waren, hat, hab, habe, haben, hatte, wird, werde, wurde, würde, sei`);
+
+export const COPULAS = definePhrases('is, ist');
 
 export const NEGATIONS = definePhrases(`
   not, no, never, isnt, arent, wasnt, doesnt, dont, didnt, wont, cant, cannot, longer, stopped, done, finished, nobody
@@ -37,14 +39,17 @@ export const DISCOURSE_WORDS = definePhrases(`
 /** Filler phrases whose words would otherwise start a clause. */
 export const FILLER_PHRASES = definePhrases(`
   you know, i think|guess|believe, kind|sort of, by the way, at the moment, as well, right now, these days
-  glaub|glaube|denke ich, ich glaub|glaube`);
+  notiz an mich, glaub|glaube|denke ich, ich glaub|glaube`);
 
 export const OBJECT_PRONOUNS = definePhrases('him, her, them, ihn, ihm, ihr, ihnen, sie');
 
 /** As the object of a verb, these name the owner: "she will call me". */
 export const OWNER_OBJECTS = definePhrases('me, us, mir, mich, uns');
 
-export const OWNER_POSSESSIVES = definePhrases('my, our, mein, meine, meinen, meinem, meiner');
+/** A role after one of these is someone else's: "my dentist", "her assistant". */
+export const POSSESSIVES = definePhrases(
+  'my, our, his, her, sein, seine, seinen, ihre, ihren, mein, meine, meinen, meinem, meiner',
+);
 
 export const OTHER_PRONOUNS = definePhrases(`
   i, we, you, he, she, they, it, that, one, myself, anything, everything, ich, wir, er, es, sich, etwas, dort, there`);

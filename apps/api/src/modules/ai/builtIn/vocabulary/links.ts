@@ -15,6 +15,9 @@ export const WORKPLACE_LINKS = definePhrases('at, with, for, @, bei, beim');
 
 export const COMPANY_ARTICLES = definePhrases('the, der, dem, die, firma, a company|startup|firm called');
 
+/** Between a company noun and its name: "a bakery called Krume". */
+export const COMPANY_NAME_LINKS = definePhrases('called, named, is called, namens, heißt');
+
 /** Between a role and its subject: "head of sales", "Fachanwalt für Arbeitsrecht". */
 export const DEPARTMENT_LINKS = definePhrases('of, für');
 

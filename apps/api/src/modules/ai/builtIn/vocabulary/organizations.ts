@@ -6,8 +6,19 @@ export const COMPANY_SUFFIXES = definePhrases(`
   spa, oy, aps, pty, group, gruppe, holding, holdings, partners, ventures, capital, labs, lab, studio, studios, systems
   solutions, technologies, tech, software, consulting, logistics, logistik, foods, media, bank, health, legal, energy
   industries, trading, robotics, analytics, games, pharma, biotech, motors, insurance, university, college, institute
+  tools, supplies, services, international, global, freight, press, solar, networks
   sparkasse, volksbank, hochschule, school, academy
   hospital, clinic, foundation, associates, digital, werke, verlag, stiftung, klinikum, universität, versicherung`);
+
+/** Kinds of business that a name may follow: "his logistics startup Kargo". */
+export const COMPANY_NOUNS = definePhrases(`
+  company, firm, startup, start-up, business, agency, studio, consultancy, brand, label, shop, bakery, restaurant, charity
+  nonprofit, fund, firma, unternehmen, agentur, kanzlei, betrieb, laden, bäckerei`);
+
+/** Shortly before a company noun, these make the company the contact's. */
+export const OWNERSHIP_WORDS = definePhrases(`
+  his, her, their, runs, owns, founded, co-founded, started, founder, ceo, owner
+  sein, seine, seiner, seinem, ihr, ihre, ihrer, ihrem, leitet, führt, betreibt`);
 
 /** Where people meet; a name that holds one of these is no employer. */
 export const VENUE_WORDS = definePhrases(`

@@ -1,0 +1,23 @@
+import type { TaskKind } from '../../schemas';
+import { skipTokens, type Token } from '../text/tokens';
+import { DOCUMENTS, TASK_OBJECTS, TASK_PHRASES, TRANSFER_VERBS } from '../vocabulary/taskCues';
+import { THING_PRONOUNS, TOPIC_LINKS } from '../vocabulary/taskTitles';
+
+/** True for "get the contract to him" and "get it to her", but not for "get a quote from him". */
+function isTransfer(words: Token[]): boolean {
+  const verbIndex = words.findIndex((word) => TRANSFER_VERBS.hasWord(word));
+  if (verbIndex < 0 || words.some((word) => word.key === 'from')) return false;
+
+  const objectEnd = skipTokens(words, verbIndex + 1, (word) => !TOPIC_LINKS.hasWord(word));
+  const objects = words.slice(verbIndex + 1, objectEnd);
+  const isPassedOn = THING_PRONOUNS.hasWord(objects[0]) && objects.some((word) => word.key === 'to');
+  return isPassedOn || DOCUMENTS.matchAll(objects).length > 0;
+}
+
+/** The object decides the kind of a general verb. `verbKind` is the kind that the verb has by itself. */
+export function getTaskKind(words: Token[], verbKind: TaskKind): TaskKind {
+  if (verbKind === 'call' || verbKind === 'send') return verbKind;
+  const phrase = TASK_PHRASES.matchAll(words)[0];
+  if (phrase) return phrase.value;
+  return isTransfer(words) ? 'send' : (TASK_OBJECTS.matchAll(words)[0]?.value ?? verbKind);
+}
