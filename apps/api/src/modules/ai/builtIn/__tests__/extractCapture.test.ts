@@ -29,6 +29,10 @@ describe('name', () => {
     ['has a dictated surname before "is"', 'so ida berg mcgrath is a pharmacist', 'Ida Berg McGrath'],
     ['keeps someone who recommends a thing', 'Ida Brandt recommended a book', 'Ida Brandt'],
     ['is not in capitals', 'MET IDA BRANDT, PLUMBER', 'Ida Brandt'],
+    ['is the object of a verb that takes a person', 'okay so tell wendeline about the job', 'Wendeline'],
+    ['is the beneficiary of a task', 'Buy a present for Sakshi Malhotra', 'Sakshi Malhotra'],
+    ['is the first of two objects', 'remind me to send oluchi the pictures', 'Oluchi'],
+    ['follows a relative and a comma', "Ran into Dmitri's wife, Polina Arkhipova", 'Polina Arkhipova'],
     ['is null for a pronoun', 'she is looking for a co-founder', null],
     ['is null for a description', 'met a woman who sells garden furniture she needs a van', null],
   ])('%s', (_rule, text, name) => {

@@ -30,8 +30,11 @@ describe('kind', () => {
     ["the contact's promise", 'Ida Brandt promised to email the draft by Thursday'],
     ['a plan after an apposition', 'Ida Brandt, a potter, will send a price list by Friday'],
     ['a plan after a conjunction', 'Met Ida. She is a potter and will call on Friday'],
+    ["a plan of the contact's staff", 'Met Ida. Her team will send the contract in a week'],
+    ['a promised answer', "Met Ida. She'll let me know by Monday"],
     ['a spoken plan', "met ida she's gonna send the deck tomorrow"],
     ['a German plan', 'Ida Brandt will nächste Woche ein Angebot schicken'],
+    ['a German promise', 'Ida Brandt hat versprochen, am Montag anzurufen'],
     ['a negated instruction', "Don't call Ida before March"],
   ])('is absent for %s', (_rule, text) => {
     expect(extractTask(text)).toBeUndefined();

@@ -4,7 +4,7 @@ import { CLAUSE_CUES } from '../vocabulary/clauseCues';
 import { DATE_CONNECTORS } from '../vocabulary/dates';
 import { AUXILIARIES, NEGATIONS, OBJECT_PRONOUNS } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME } from '../vocabulary/nameCues';
-import { CLAUSE_FINAL_TASK_VERBS, GERMAN_MODALS } from '../vocabulary/taskCues';
+import { CLAUSE_FINAL_TASK_VERBS, CONTACT_PROMISES, GERMAN_MODALS } from '../vocabulary/taskCues';
 import { hasContactSubject, isDoneToOwner } from './instructions';
 import type { Note, Span } from './note';
 import { MAX_TASK_LENGTH, skipTrailingDate, type TaskClause } from './taskBounds';
@@ -14,7 +14,8 @@ const VERB_TABLES = [AUXILIARIES, CLAUSE_CUES, CLAUSE_FINAL_TASK_VERBS, CUES_AFT
 /** True for a word of the clause before a German instruction: its verb, or the end of "Ida getroffen". */
 function precedesInstruction(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (DATE_CONNECTORS.hasWord(token) || OBJECT_PRONOUNS.hasWord(token)) return false;
+  const isObject = OBJECT_PRONOUNS.hasWord(token) || CLAUSE_CUES.matchAt(tokens, index)?.value === 'family';
+  if (isObject || DATE_CONNECTORS.hasWord(token)) return false;
   return isBoundary(token) || VERB_TABLES.some((table) => table.matchAt(tokens, index));
 }
 
@@ -27,7 +28,8 @@ export function readFinalVerbTask({ tokens }: Note, index: number, name: Span | 
     return index - next < MAX_TASK_LENGTH && !precedesInstruction(tokens, next);
   });
   const hasModal = GERMAN_MODALS.hasWord(tokens[clauseStart - 1]);
-  if (hasModal && hasContactSubject(tokens, clauseStart - 1, name)) return undefined;
+  const isContactsPromise = CONTACT_PROMISES.matchBefore(tokens, clauseStart - 1) !== undefined;
+  if (isContactsPromise || (hasModal && hasContactSubject(tokens, clauseStart - 1, name))) return undefined;
 
   const start =
     hasModal || isBoundary(tokens[clauseStart - 1])

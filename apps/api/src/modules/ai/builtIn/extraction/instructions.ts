@@ -16,7 +16,7 @@ import { MEETING_NOUN_LINKS } from '../vocabulary/links';
 import { OWNER_SUBJECTS } from '../vocabulary/messageCues';
 import { CUES_BEFORE_NAME } from '../vocabulary/nameCues';
 import { ROLE_ADJECTIVES } from '../vocabulary/professions';
-import { FUTURE_MODALS, REFLEXIVE_TASK_VERBS } from '../vocabulary/taskCues';
+import { CONTACT_STAFF, FUTURE_MODALS, REFLEXIVE_TASK_VERBS } from '../vocabulary/taskCues';
 import { isInSpan, type Span } from './note';
 import { MAX_TASK_LENGTH } from './taskBounds';
 import { isFunctionWord } from './words';
@@ -28,10 +28,11 @@ export function isDoneToOwner(words: Token[]): boolean {
   return words.some((word) => OWNER_OBJECTS.hasWord(word)) && !words.some((word) => REFLEXIVE_TASK_VERBS.hasWord(word));
 }
 
-/** In "met Ida", the name is an object. */
+/** True after "she", "her team" and the name, except in "met Ida", where the name is an object. */
 function endsContactSubject(tokens: Token[], end: number, name: Span | undefined): boolean {
   if (name?.end === end) return CUES_BEFORE_NAME.matchBefore(tokens, name.start)?.value !== 'contact';
-  return CLAUSE_CUES.matchBefore(tokens, end)?.value === 'contactSubject';
+  const isContactsStaff = CONTACT_STAFF.matchBefore(tokens, end) !== undefined;
+  return isContactsStaff || CLAUSE_CUES.matchBefore(tokens, end)?.value === 'contactSubject';
 }
 
 /** True where a verb shares an earlier subject: "she is a potter and | will call", "Ida, a potter, | will call". */

@@ -13,7 +13,7 @@ import {
 } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS, NOTE_OPENERS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, VENUE_WORDS } from '../vocabulary/organizations';
-import { CLAUSE_FINAL_TASK_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
+import { CLAUSE_FINAL_TASK_VERBS, PERSON_VERBS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import { isFirstName, readNameCandidate } from './nameCandidates';
 import type { Note, Span } from './note';
 import { isFunctionWord } from './words';
@@ -21,6 +21,7 @@ import { isFunctionWord } from './words';
 const MIN_NAME_SCORE = 3;
 const MAX_HONORIFIC_COUNT = 3;
 const NEED_DISTANCE = 5;
+const TASK_VERB_DISTANCE = 5;
 
 function findContentStart(tokens: Token[]): number {
   let index = 0;
@@ -44,18 +45,31 @@ function hasPredicate(tokens: Token[], end: number): boolean {
   return [AUXILIARIES, CLAUSE_CUES, MANAGEMENT_VERBS].some((table) => table.matchAt(tokens, start));
 }
 
-/** A person is the object of "call"; the object of "send" is as often a thing. */
+/** True in "buy a present for | Ida". */
+function isBeneficiary(tokens: Token[], leadIndex: number): boolean {
+  const words = tokens.slice(Math.max(0, leadIndex - TASK_VERB_DISTANCE), leadIndex);
+  return words.at(-1)?.key === 'for' && TASK_VERBS.matchAll(words).length > 0;
+}
+
+/** A person is the object of "call". The object of "send" is as often a thing, unless a second object follows. */
 function getTaskObjectWeight(note: Note, span: Span, leadIndex: number): number {
   const { tokens } = note;
-  const verb =
-    TASK_PHRASES.matchBefore(tokens, leadIndex) ??
-    TASK_VERBS.matchBefore(tokens, leadIndex) ??
-    CLAUSE_FINAL_TASK_VERBS.matchAt(tokens, span.end);
-  if (!verb) return 0;
-  const takesPerson = verb.value === 'call' || verb.value === 'followUp';
-  if (takesPerson) return 3;
-  if (verb.end !== leadIndex) return 0;
-  return note.isCased ? 3 : 2;
+  const verbBefore = TASK_PHRASES.matchBefore(tokens, leadIndex) ?? TASK_VERBS.matchBefore(tokens, leadIndex);
+  const verb = verbBefore ?? CLAUSE_FINAL_TASK_VERBS.matchAt(tokens, span.end);
+  if (!verb) return isBeneficiary(tokens, leadIndex) ? 1 : 0;
+  if (verb.value === 'call' || verb.value === 'followUp' || PERSON_VERBS.hasWord(tokens[verb.start])) return 3;
+  if (!verbBefore) return 0;
+  return note.isCased || DETERMINERS.hasWord(tokens[span.end]) ? 3 : 2;
+}
+
+/** True in "Tom's wife, | Ida" and "her boss, | Ida". */
+function isApposition(tokens: Token[], leadIndex: number): boolean {
+  const nounEnd = leadIndex - 1;
+  if (tokens[nounEnd]?.key !== ',') return false;
+  return (
+    CLAUSE_CUES.matchBefore(tokens, nounEnd)?.value === 'family' ||
+    CUES_BEFORE_NAME.matchBefore(tokens, nounEnd)?.value === 'contact'
+  );
 }
 
 /** "Dave's accountant" and "Maya's party" are not about Dave or Maya, unless nobody else is named. */
@@ -108,11 +122,12 @@ function scoreName(note: Note, span: Span, contentStart: number): number {
     [cueBefore === 'contact' || cueAfter === 'contact', 3],
     [taskObjectWeight > 0, taskObjectWeight],
     [isFirst, 2],
+    [isApposition(tokens, leadIndex), 2],
     [isSubject, 2],
     [!isSubject && (isBoundary(tokens[span.end]) || (isFirst && isFunctionWord(tokens[span.end]))), 1],
     [cueBefore === 'referrer' || cueAfter === 'referrer', -6],
     [cueAfter === 'possibleReferrer', -4],
-    [cueBefore === 'organization' && taskObjectWeight < 3 && !hasHonorific, hasFirstName ? -1 : -5],
+    [cueBefore === 'organization' && taskObjectWeight === 0 && !hasHonorific, hasFirstName ? -1 : -5],
     [isPossessor(tokens, span.end), -4],
     [cueBefore !== 'contact' && taskObjectWeight === 0 && isInNeed(tokens, leadIndex), -4],
     [isOtherNoun(note, span), -5],

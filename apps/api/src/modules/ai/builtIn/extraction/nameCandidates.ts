@@ -68,7 +68,7 @@ function canStartName(note: Note, index: number): boolean {
 function isRoleAfterName({ tokens }: Note, index: number, partCount: number): boolean {
   if (!matchRoleNoun(tokens, index)) return false;
   const startsPredicate = AUXILIARIES.hasWord(tokens[index + 1]) || CUES_AFTER_NAME.hasWord(tokens[index + 1]);
-  const isTitleCase = /^\p{Lu}\p{Ll}/u.test(tokens[index]?.text ?? '');
+  const isTitleCase = /^(?:O['’])?\p{Lu}\p{Ll}/u.test(tokens[index]?.text ?? '');
   return partCount > 1 || !(WORD_SURNAMES.hasWord(tokens[index]) || startsPredicate || isTitleCase);
 }
 

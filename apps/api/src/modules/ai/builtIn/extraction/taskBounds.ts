@@ -50,9 +50,9 @@ export function findDetachedDateStart(tokens: Token[], start: number): number {
   return standsAlone && !tokens.slice(start, start + MAX_TASK_LENGTH).some(isDateToken) ? dateStart : start;
 }
 
-/** Returns the end of a date that follows `end`, with or without a comma, or `end` when there is none. */
+/** Returns the end of a date that follows `end`, with or without a separator, or `end` when there is none. */
 export function skipTrailingDate(tokens: Token[], end: number): number {
-  const dateStart = tokens[end]?.key === ',' ? end + 1 : end;
+  const dateStart = isBoundary(tokens[end]) && !isSentenceEnd(tokens[end]) ? end + 1 : end;
   const dateEnd = skipDate(tokens, dateStart);
   return dateEnd > dateStart ? dateEnd : end;
 }

@@ -5,7 +5,7 @@ import { DATE_REFERENCES, DEADLINE_WORDS } from '../vocabulary/dates';
 import { isInSpan, type Note, type Span } from './note';
 import type { TaskClause } from './taskBounds';
 import { buildTitle } from './taskTitle';
-import { isOrdinaryWord } from './words';
+import { isFunctionWord } from './words';
 
 type Task = NonNullable<ExtractCaptureOutput['task']>;
 
@@ -39,7 +39,7 @@ function findDateSpans(note: Note, range: Span, name: Span | undefined, input: E
     const date = end > start ? parseSpanDate(note, { start, end }, name, input) : undefined;
     if (!date) continue;
     // The number in "tomorrow two samples" counts the next word.
-    const precedesNoun = isNumberToken(tokens[end - 1]) && isWord(tokens[end]) && !isOrdinaryWord(tokens[end]);
+    const precedesNoun = isNumberToken(tokens[end - 1]) && isWord(tokens[end]) && !isFunctionWord(tokens[end]);
     const isCount = precedesNoun && parseSpanDate(note, { start, end: end - 1 }, name, input) === date;
     spans.push({ start, end: isCount ? end - 1 : end, date });
     start = end - 1;

@@ -1,6 +1,6 @@
 import type { ExtractCaptureInput } from '../../schemas';
 import { isBoundary, isWord, removeZuInfix, skipTokens, skipTokensBackward, type Token } from '../text/tokens';
-import { DETERMINERS, DISCOURSE_WORDS } from '../vocabulary/grammar';
+import { DISCOURSE_WORDS, PREPOSITIONS } from '../vocabulary/grammar';
 import { CLAUSE_FINAL_TASK_VERBS, DOCUMENTS, TASK_OBJECTS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import {
   CONTACT_PRONOUNS,
@@ -9,26 +9,29 @@ import {
   STANDARD_TITLES,
   THING_PRONOUNS,
   TOPIC_LINKS,
+  VERB_PARTICLES,
 } from '../vocabulary/taskTitles';
 import { isFirstName } from './nameCandidates';
 import { formatLine, isInSpan, type Note, type Span } from './note';
 import type { TaskClause } from './taskBounds';
-import { formatProperNoun, isFunctionWord, isLinkWord, isOrdinaryWord } from './words';
+import { formatProperNoun, isFunctionWord, isLinkWord } from './words';
 
 type Locale = ExtractCaptureInput['locale'];
 
 const VERB_TABLES = [TASK_PHRASES, TASK_VERBS, CLAUSE_FINAL_TASK_VERBS, TASK_OBJECTS];
 
-/** Keeps the note's spacing between tokens that were adjacent in it. */
-function joinTokens(tokens: Token[]): string {
-  return tokens
-    .map((token, index) => (token.start === tokens[index - 1]?.end || token.key === ',' ? '' : ' ') + token.text)
-    .join('');
+function isFiller(token: Token): boolean {
+  return isBoundary(token) || isLinkWord(token);
 }
 
-function trimTitle(words: Token[]): Token[] {
-  const isFiller = (token: Token): boolean => isBoundary(token) || isLinkWord(token);
-  return words.slice(skipTokens(words, 0, isFiller), skipTokensBackward(words, words.length, isFiller));
+/** Omits fillers, and keeps the note's spacing between tokens that were adjacent in it. */
+function joinTokens(tokens: Token[]): string {
+  return tokens
+    .slice(skipTokens(tokens, 0, isFiller), skipTokensBackward(tokens, tokens.length, isFiller))
+    .filter((token) => !DISCOURSE_WORDS.hasWord(token))
+    .map((token, index, words) => (token.start === words[index - 1]?.end ? token.text : ` ${token.text}`))
+    .join('')
+    .trimStart();
 }
 
 /** "das Angebot zu schicken" becomes "das Angebot schicken", and "anzurufen" becomes "anrufen". */
@@ -43,10 +46,8 @@ function isPossessive(words: Token[], index: number): boolean {
   const next = words[index + 1];
   const isRecipient =
     TASK_VERBS.matchBefore(words, index)?.value === 'send' || RECIPIENT_VERBS.hasWord(words[index - 1]);
-  return (
-    words[index]?.key === 'his' ||
-    (words[index]?.key === 'her' && !isRecipient && isWord(next) && !isFunctionWord(next))
-  );
+  const precedesNoun = isWord(next) && !isFunctionWord(next) && !VERB_PARTICLES.hasWord(next);
+  return words[index]?.key === 'his' || (words[index]?.key === 'her' && precedesNoun && !isRecipient);
 }
 
 function replaceContactPronoun(words: Token[], contactName: string): Token[] {
@@ -58,10 +59,13 @@ function replaceContactPronoun(words: Token[], contactName: string): Token[] {
 /** In "she wants the deck, I'll send it", "it" is the document that was named last. */
 function replaceThingPronoun(words: Token[], tokensBefore: Token[]): Token[] {
   const document = DOCUMENTS.matchAll(tokensBefore).at(-1);
-  const isPronoun = THING_PRONOUNS.hasWord(words[1]) && !DETERMINERS.hasWord(words[2]);
-  if (!document || !isPronoun || (isWord(words[2]) && !isOrdinaryWord(words[2]))) return words;
+  const pronounIndex = TASK_VERBS.matchAll(words)[0]?.end ?? words.length;
+  const next = words[pronounIndex + 1];
+  // "that" is a determiner in "send that article", and "them" a recipient in "send them the deck".
+  const isPronoun = THING_PRONOUNS.hasWord(words[pronounIndex]) && (isBoundary(next) || PREPOSITIONS.hasWord(next));
+  if (!document || !isPronoun) return words;
   const text = `the ${joinTokens(tokensBefore.slice(document.start, document.end))}`;
-  return words.map((word, index) => (index === 1 ? { ...word, text } : word));
+  return words.map((word, index) => (index === pronounIndex ? { ...word, text } : word));
 }
 
 /** True for "give her a ring" and "f/u", which say no more than the task's kind and person. */
@@ -69,18 +73,19 @@ function isBareInstruction(words: Token[], nameToken: Token | undefined): boolea
   const verbs = VERB_TABLES.flatMap((table) => table.matchAll(words));
   return words.every((word, index) => {
     const isPerson = word.start === nameToken?.start;
-    return isPerson || isBoundary(word) || isFunctionWord(word) || verbs.some((verb) => isInSpan(verb, index));
+    const isVerb = VERB_PARTICLES.hasWord(word) || verbs.some((verb) => isInSpan(verb, index));
+    return isPerson || isVerb || isBoundary(word) || isFunctionWord(word);
   });
 }
 
-/** Returns the title's tokens without the due date and fillers. The name becomes one capitalized token. */
+/** Returns the title's tokens without the due date. The name becomes one capitalized token. */
 function listTitleWords(note: Note, title: Span, dueDateSpans: Span[], name: Span | undefined): Token[] {
   return note.tokens.slice(title.start, title.end).flatMap((token, offset) => {
     const index = title.start + offset;
     if (index === name?.start) {
       return { ...token, text: formatProperNoun(note, name), end: note.tokens[name.end - 1]?.end ?? token.end };
     }
-    if (DISCOURSE_WORDS.hasWord(token) || [name, ...dueDateSpans].some((span) => isInSpan(span, index))) return [];
+    if ([name, ...dueDateSpans].some((span) => isInSpan(span, index))) return [];
     return note.isUppercase ? { ...token, text: token.text.toLowerCase() } : token;
   });
 }
@@ -121,7 +126,7 @@ export function buildTitle(
   locale: Locale,
 ): string {
   const titleWords = listTitleWords(note, { start: clause.titleStart, end: clause.end }, dueDateSpans, name);
-  const words = replaceThingPronoun(removeInfinitiveMarkers(trimTitle(titleWords)), note.tokens.slice(0, clause.start));
+  const words = replaceThingPronoun(removeInfinitiveMarkers(titleWords), note.tokens.slice(0, clause.start));
   const title = formatLine(composeTitle(note, clause, words, name, locale));
   return title.replace(/^[a-zäöü]/, (letter) => letter.toUpperCase());
 }

@@ -8,7 +8,7 @@ export const DATE_WORDS = new PhraseTable<string>({
   today:
     'today, tonight, 2day, in an hour, in einer stunde, heut, cob, this morning|afternoon|evening, eod, end of day, heute, heute morgen|abend|nachmittag',
   tomorrow:
-    'tomorrow, first thing tomorrow, tomorrow morning|afternoon|evening|night, tmrw, tmr, tmw, tomo, tmrow, tomorow, tommorow, tommorrow, 2moro, 2mrw, morgen, morgen früh|vormittag|mittag|nachmittag|abend',
+    'tomorrow, first thing tomorrow, in the morning, tomorrow morning|afternoon|evening|night, tmrw, tmr, tmw, tomo, tmrow, tomorow, tommorow, tommorrow, 2moro, 2mrw, morgen, morgen früh|vormittag|mittag|nachmittag|abend',
   'in 2 days': 'day after tomorrow, übermorgen',
   'in 1 week': 'in a week, in einer woche, in about|like|around a week, a week from now|today, this time next week',
   'in 2 weeks': 'in a fortnight, übernächste woche, week after next',
@@ -32,7 +32,7 @@ export const DATE_WORDS = new PhraseTable<string>({
   days: 'day, days, days time, tag, tage, tagen',
   week: 'week, wk, woche',
   weeks: "weeks, weeks time, weeks ' time, wks, wochen",
-  month: 'month, monat',
+  month: 'month, mth, monat',
   months: 'months, mths, mos, monate, monaten',
   year: 'year, jahr',
   weekend: 'weekend, wknd, wochenende',
@@ -64,6 +64,7 @@ export const DATE_WORDS = new PhraseTable<string>({
 /** Abbreviations that are ordinary words in lowercase. */
 export const CAPITALIZED_DATE_WORDS = new Map([
   ['Do', 'thursday'],
+  ['Wo', 'weeks'],
   ['Wo.', 'weeks'],
 ]);
 

@@ -33,13 +33,13 @@ export const DISCOURSE_WORDS = definePhrases(`
   okay, ok, oh, yeah, yes, well, anyway, like, maybe, probably, definitely, always, mostly, mainly, only, again, too
   please, pls, btw, right, alright, ideally, already, all, both, very, recently, however, though, either, personally
   ja, halt, eben, mal, noch, auch, jetzt, gerade, grad, dann, eigentlich, übrigens, außerdem, dringend, aktuell, derzeit
-  momentan, gern, gerne, wohl, schon, bitte, unbedingt, einfach, nochmal, nochmals, wieder, genau, naja, na, nur, zudem
+  momentan, gern, gerne, wohl, schon, bitte, unbedingt, einfach, nochmal, nochmals, einmal, sometime, wieder, genau, naja, na, nur, zudem
   immer, inzwischen, mittlerweile, leider, kurz, vielleicht, jedenfalls, nebenbei, zurzeit, händeringend, selbst, alle`);
 
 /** Filler phrases whose words would otherwise start a clause. */
 export const FILLER_PHRASES = definePhrases(`
   you know, i think|guess|believe, kind|sort of, by the way, at the moment, as well, right now, these days
-  notiz an mich, glaub|glaube|denke ich, ich glaub|glaube`);
+  at the latest, notiz an mich, kurze notiz, glaub|glaube|denke ich, ich glaub|glaube`);
 
 export const OBJECT_PRONOUNS = definePhrases('him, her, them, ihn, ihm, ihr, ihnen, sie');
 

@@ -45,7 +45,7 @@ export const CUES_AFTER_NAME = new PhraseTable({
 /** Words that open a note before its content. */
 export const NOTE_OPENERS = definePhrases(`
   note to self, voice note, let 's see, er, quick one|note, nb, fyi, update, kurz notiert, und zwar, note, new contact, and, today, yesterday, :
-  kurze notiz, notiert, notiz, neuer kontakt, heute, gestern, und`);
+  notiert, notiz, neuer kontakt, heute, gestern, und`);
 
 /** An unknown word with one of these endings is a verb or a common noun, not a given name. */
 export const NON_NAME_ENDINGS =

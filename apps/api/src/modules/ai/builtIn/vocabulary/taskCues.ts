@@ -3,7 +3,7 @@ import { definePhrases, PhraseTable } from '../text/PhraseTable';
 /** Phrases that state a task wherever they occur. */
 export const TASK_PHRASES = new PhraseTable({
   followUp: `
-    follow up, follow-up, followup, f/u, f/up, fup, check in with|on, check back, touch base, circle back, try again, try him|her|them again, chk in, reach out
+    follow up, follow-up, followup, f/u, f/up, fup, check in with|on, check back, touch base, circle back, try again, try him|her|them again, chk in|back, reach out
     get back to, get in touch, get back in touch, keep|stay in touch with him|her, follow back up, check up on, loop back
     i 'm|am following up, speak|talk|chat again, worth following|checking|catching up|in, worth reaching out, follow him|her|them up, nachf.
     drop him|her|them a line|note|message, wv, wvl., wiedervorlage`,
@@ -17,11 +17,11 @@ export const TASK_PHRASES = new PhraseTable({
 /** Verbs that state a task only as an instruction: "book a table", but not "a book about tables". */
 export const TASK_VERBS = new PhraseTable({
   followUp:
-    'ping, chase, nudge, contact, text, message, reconnect, let him|her|them know, dm, whatsapp, msg, sms, poke, bump, hak, hake, fasse, schreib, schreibe, kontaktiere, antworte, check on, check in, catch up, write to, chase up, revisit, remind, melde, meld, reply, respond, fu',
+    'ping, chase, nudge, contact, text, message, reconnect, let him|her|them know, dm, whatsapp, msg, txt, sms, poke, bump, hak, hake, fasse, schreib, schreibe, kontaktiere, antworte, check on, check in, catch up, write to, chase up, revisit, remind, melde, meld, reply, respond, fu',
   call: 'call, ring, phone, ruf, rufe',
   send: 'send, email, e-mail, mail, forward, pass on|along, share, resend, post, ship, fax, submit, fwd, schick, schicke, sende, maile, leite',
   other: `
-    book, reserve, buy, get, order, invite, introduce, intro, connect, schedule, arrange, set up, prepare, bring, return
+    book, rebook, reschedule, transfer, apply, download, reserve, buy, get, order, invite, introduce, intro, connect, schedule, arrange, set up, prepare, bring, return
     ask, thank, congratulate, review, read, write, draft, check, look up|into, pick up, find, meet, visit, pay, sign, add
     organise, organize, owe, wish, give, lend, recommend, confirm, pick|drop|look|set it|them|him|her, talk|speak to, nominate, cancel, renew, finish, promised, prep, fix, remind him|her to, pencil in, source, approve, edit, go over|through, think about
     update, collect, plan, register, sign up, mention, show, offer to, sort out, research, try, make, put, take, tell, grab, drop, drop off, shoot, print
@@ -30,7 +30,7 @@ export const TASK_VERBS = new PhraseTable({
 
 /** The object decides the kind of a general verb: "give Tom a call", "drop her an email". */
 export const TASK_OBJECTS = new PhraseTable({
-  followUp: 'a line|note|message|text|nudge, a quick|short line|note|message|text, follow-up',
+  followUp: 'a line|note|message|text|nudge, a quick|short line|note|message|text, follow-up, mal|noch|nochmal nach',
   call: 'a call|ring|buzz|bell, a quick|short|brief call|ring|buzz, a phone|video call, telefonat, anruf',
   send: 'an email|e-mail, a quick|short email|e-mail, a mail, eine mail|e-mail',
 });
@@ -68,7 +68,7 @@ export const CLAUSE_FINAL_TASK_VERBS = new PhraseTable({
   followUp: `
     nachfassen, nachhaken, nachfragen, melden, kontaktieren, anschreiben
     anpingen, antworten, nachhören, erkundigen, erinnern, zurückschreiben, nachricht schreiben, nachtelefonieren, zurückmelden, kontakt aufnehmen`,
-  call: 'anrufen, zurückrufen, telefonieren, durchklingeln, anklingeln',
+  call: 'anrufen, zurückrufen, telefonieren, durchklingeln, durchrufen, rückrufen, zurückgerufen|angerufen werden, anklingeln',
   send: `
     schicken, zuschicken, senden, zusenden, mailen, weiterleiten, rüberschicken
     nachreichen, rausschicken, zumailen, übermitteln, weitergeben, durchgeben, nachsenden, zurückschicken, rübermailen
@@ -88,7 +88,7 @@ export const COMMITMENTS = definePhrases(`
   i said i 'd|would|'ll|will, told him|her|them i 'd|would|'ll|will, i 'm|am going|supposed|meant|due to
   i 'm gonna, i 'm|am to, i 'd better, i 'd like to, i 'll have|need to, make a note to, said i 'd|would
   asked|wants|expects me to, would|'d like me to, bat mich, i need to remember to, i offered to
-  agreed|promised i 'd|would|'ll, agreed that i 'd|would|'ll, said that i 'd|would|'ll, let me, need to remember to
+  agreed|promised i 'd|would|'ll, agreed that i 'd|would|'ll, said that i 'd|would|'ll, need to remember to
   erinnere|erinner mich, erinnerung, aufgabe, denk|denke dran|daran, dran|daran denken, zu tun, ich möchte|müsste, hab|habe versprochen|zugesagt, nicht vergessen, ich soll|muss|sollte|werde|wollte|will
   soll|muss|sollte|werde ich, ich habe|hab versprochen`);
 
@@ -98,7 +98,7 @@ export const PROMISES = definePhrases(`
 
 /** These make an instruction of a following verb unless the contact is their subject. */
 export const OBLIGATIONS = definePhrases(`
-  need|have|got|ought to, should, must, will, might, gotta, to do, let 's, remember to, time to, best to, gonna, going to, planning to, agreed to, muss, soll, sollte`);
+  need|have|got|ought to, should, must, will, might, gotta, to do, let 's|me, remember to, time to, best to, gonna, going to, planning to, agreed to, muss, soll, sollte`);
 
 /** "sich melden" and "sich bedanken" take "mich" although the owner acts. */
 export const REFLEXIVE_TASK_VERBS = definePhrases('melden, melde, meld, zurückmelden, bedanken');
@@ -108,3 +108,15 @@ export const FUTURE_MODALS = definePhrases('will, may, might');
 
 /** The subject of these is the one who acts: "sie will morgen anrufen". */
 export const GERMAN_MODALS = definePhrases('muss, müsste, soll, sollte, will, wollte, wird, möchte');
+
+/** The infinitive after these and a comma is the contact's: "sie hat versprochen, morgen anzurufen". */
+export const CONTACT_PROMISES = definePhrases(
+  'hat versprochen|zugesagt|angeboten|vor, hat mir versprochen|zugesagt|angeboten',
+);
+
+/** These act for the contact: "her office will call". */
+export const CONTACT_STAFF = definePhrases(`
+  his|her|their team|office|assistant|secretary|pa|colleague|lawyer|people|company, sein|ihr büro|team`);
+
+/** General verbs whose object is a person. */
+export const PERSON_VERBS = definePhrases('tell, ask, thank, congratulate, wish, invite, introduce, visit, meet');

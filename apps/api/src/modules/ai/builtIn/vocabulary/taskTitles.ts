@@ -26,3 +26,5 @@ export const THING_PRONOUNS = definePhrases('it, that, them');
 export const RECIPIENT_VERBS = definePhrases(
   'give, get, owe, promised, let, tell, wish, buy, bring, lend, show, offer, help',
 );
+
+export const VERB_PARTICLES = definePhrases('back, up, zurück');
