@@ -50,9 +50,10 @@ describe('role and company', () => {
     ['Frau Özkan von der Sparkasse', undefined, 'Sparkasse'],
     ["Nordlicht's new CFO, Ida Brandt", 'CFO', 'Nordlicht'],
     ["Tom's sister Ida Brandt is a roofer", 'roofer', undefined],
-    ['ida is the ceo of umoya set up a meeting with her', 'ceo', 'Umoya'],
+    ['ida is the ceo of umoya set up a meeting with her', 'CEO', 'Umoya'],
     ['Met Ida. Her assistant will be in touch', undefined, undefined],
     ['Met Ida Brandt, a perfumer from Grasse', 'perfumer', undefined],
+    ['MET IDA BRANDT, UX DESIGNER AT SAP', 'UX designer', 'SAP'],
     ['Ida used to be a banker, now a saddler', 'saddler', undefined],
     ['Met Ida at Slush, her husband is a dentist', undefined, undefined],
   ])('reads "%s"', (text, role, company) => {

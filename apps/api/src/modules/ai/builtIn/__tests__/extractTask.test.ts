@@ -13,6 +13,7 @@ describe('kind', () => {
     ['a document makes a general verb a transfer', 'I need to get the contract to Ida', 'send'],
     ['a document from the contact is no transfer', 'I need to get a quote from Ida', 'other'],
     ['a phrase outranks a general verb', 'Schedule a follow-up call with Ida', 'call'],
+    ['a reminder of a person is a follow-up', 'erinner mich morgen an Ole', 'followUp'],
     ['a noun with a future date is a task', 'Ida Brandt, short email by Friday', 'send'],
     ['a verb outranks a noun', 'Ida Brandt: invoice due 31 Jan, call her 25 Jan', 'call'],
     ["the contact's expectation is a task", 'Ida is expecting my call', 'call'],
@@ -55,6 +56,7 @@ describe('due date', () => {
     ['Ida is back on 25 January, so call her then', '2027-01-25'],
     ['If I hear nothing by the 20th, call Ida', '2027-01-20'],
     ['Send Ida my rates. She needs them by Friday', '2027-01-15'],
+    ['Call Ida. She needs a flat by March', undefined],
     ['Met Ida on Monday. Call her', undefined],
     ['Follow up with Ida on 2 leads', undefined],
   ])('of "%s" is %s', (text, dueAt) => {

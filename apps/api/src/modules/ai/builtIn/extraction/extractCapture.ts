@@ -8,7 +8,7 @@ import { findName } from './name';
 import { findNeeds, type Need } from './needs';
 import { getSpanLine, getSpanText, type Note, parseNote, type Span } from './note';
 import { findFamilyLocation, findHomeCity } from './places';
-import { formatProperNoun } from './words';
+import { formatProperNoun, formatRole } from './words';
 import { findRole } from './role';
 import { findTaskClauses } from './task';
 import { selectTask } from './taskFields';
@@ -48,7 +48,7 @@ export function extractCapture(input: ExtractCaptureInput): ExtractCaptureOutput
       name: name ? formatProperNoun(note, name) : null,
       // In an uppercase note, a company may be an acronym.
       company: company && (note.isUppercase ? getSpanLine(note, company) : formatProperNoun(note, company)),
-      role: role && getSpanLine(note, role),
+      role: role && formatRole(note, role),
     },
     seeks: listSentences(note, seeks),
     offers: listSentences(note, role?.kind === 'profession' ? [role, ...offers] : offers),

@@ -73,6 +73,7 @@ export function isNotOwnersAction(tokens: Token[], verb: Span, leadStart: number
 /** True for "a call", "call with Tom", "phone: 0171…" and "email is…". */
 export function isNoun(tokens: Token[], verb: Span): boolean {
   const next = tokens[verb.end];
+  // In "der schick ich die Adresse", "der" is the recipient and not an article.
   if (next?.key === 'ich') return false;
   const isLabel = /^(?:\+|\d{3,}|.+@.+)$/.test(tokens[next?.key === ':' ? verb.end + 1 : verb.end]?.key ?? '');
   const isMeeting = verb.end - verb.start === 1 && MEETING_NOUN_LINKS.hasWord(next);

@@ -10,6 +10,7 @@ import {
   DISCOURSE_WORDS,
   INDEFINITE_ARTICLES,
   NAME_ARTICLES,
+  PREPOSITIONS,
 } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, HONORIFICS, NOTE_OPENERS } from '../vocabulary/nameCues';
 import { COMPANY_SUFFIXES, VENUE_WORDS } from '../vocabulary/organizations';
@@ -95,7 +96,8 @@ function isOtherNoun(note: Note, { start, end }: Span): boolean {
   const previous = tokens[start - 1];
   const words = tokens.slice(start, end);
   if (words.every(isDateToken) && (DATE_CONNECTORS.hasWord(previous) || isDateToken(previous))) return true;
-  if (isFirstName(note, start)) return INDEFINITE_ARTICLES.hasWord(previous);
+  // "an" is also a German preposition: "das Angebot an Ole".
+  if (isFirstName(note, start)) return INDEFINITE_ARTICLES.hasWord(previous) && !PREPOSITIONS.hasWord(previous);
 
   const isSpokenName = NAME_ARTICLES.hasWord(previous) && (words.length > 1 || !note.isCased);
   if (DETERMINERS.hasWord(previous) && !isSpokenName) return true;

@@ -1,11 +1,10 @@
 import { skipDate } from '../text/dates';
-import { isBoundary, skipTokens } from '../text/tokens';
+import { isBoundary, skipTokens, type Token } from '../text/tokens';
 import { CLAUSE_CUES } from '../vocabulary/clauseCues';
 import { DATE_CONNECTORS } from '../vocabulary/dates';
 import { AUXILIARIES, DETERMINERS, NEGATIONS } from '../vocabulary/grammar';
 import { COMMITMENT_LINKS } from '../vocabulary/links';
 import {
-  CLAUSE_FINAL_TASK_VERBS,
   COMMITMENTS,
   FUTURE_MARKERS,
   OBLIGATIONS,
@@ -18,9 +17,14 @@ import { readFinalVerbTask } from './finalVerbTask';
 import { hasContactSubject, isDoneToOwner, isInstruction, isNotOwnersAction, isNoun } from './instructions';
 import { isInSpan, type Note, type Span } from './note';
 import { findDetachedDateStart, findLeadStart, findTaskEnd, type TaskClause } from './taskBounds';
-import { getTaskKind } from './taskKind';
+import { getCommitmentKind, getTaskKind } from './taskKind';
 
 const MAX_NOUN_MODIFIER_COUNT = 1;
+
+/** In "promised Ida I'd call", the task is the verb after "I". */
+function introducesTask(words: Token[]): boolean {
+  return words[0]?.key === 'promised' && words.some(({ key }) => key === 'i');
+}
 
 function readLeadingVerbTask({ tokens }: Note, index: number, name: Span | undefined): TaskClause | undefined {
   const phrase = TASK_PHRASES.matchAt(tokens, index);
@@ -33,10 +37,7 @@ function readLeadingVerbTask({ tokens }: Note, index: number, name: Span | undef
 
   const start = isBoundary(tokens[leadStart - 1]) ? leadStart : obligationStart;
   const task = { kind: verb.value, start, titleStart: index, end: findTaskEnd(tokens, verb.end) };
-  // In "promised Ida I'd call", the task is the verb after "I".
-  const introducesTask =
-    tokens[index]?.key === 'promised' && tokens.slice(index, task.end).some(({ key }) => key === 'i');
-  if (introducesTask) return undefined;
+  if (introducesTask(tokens.slice(index, task.end))) return undefined;
   return phrase || (!isNoun(tokens, verb) && isInstruction(tokens, verb, task, name)) ? task : undefined;
 }
 
@@ -51,10 +52,8 @@ function readCommitmentTask({ tokens }: Note, index: number, name: Span | undefi
   const end = findTaskEnd(tokens, titleStart);
   if (end === titleStart || NEGATIONS.hasWord(tokens[titleStart])) return undefined;
 
-  const words = tokens.slice(titleStart, end);
-  const kinds = [TASK_PHRASES, CLAUSE_FINAL_TASK_VERBS, TASK_VERBS].map((table) => table.matchAll(words)[0]?.value);
-  const nounKind = TASK_NOUNS.matchAt(words, DETERMINERS.skipPhrases(words, 0))?.value;
-  return { kind: kinds.find(Boolean) ?? nounKind ?? 'other', start: findLeadStart(tokens, index), titleStart, end };
+  const kind = getCommitmentKind(tokens, { start: titleStart, end }, name);
+  return { kind, start: findLeadStart(tokens, index), titleStart, end };
 }
 
 /** Shorthand states a task by a noun and a future date, without a verb: "deck by Friday", "Angebot bis 22.1. raus". */

@@ -1,7 +1,19 @@
 import type { TaskKind } from '../../schemas';
+import { isDateToken } from '../text/dates';
 import { skipTokens, type Token } from '../text/tokens';
-import { DOCUMENTS, TASK_OBJECTS, TASK_PHRASES, TRANSFER_VERBS } from '../vocabulary/taskCues';
+import { DETERMINERS } from '../vocabulary/grammar';
+import {
+  CLAUSE_FINAL_TASK_VERBS,
+  DOCUMENTS,
+  TASK_NOUNS,
+  TASK_OBJECTS,
+  TASK_PHRASES,
+  TASK_VERBS,
+  TRANSFER_VERBS,
+} from '../vocabulary/taskCues';
 import { THING_PRONOUNS, TOPIC_LINKS } from '../vocabulary/taskTitles';
+import { isInSpan, type Span } from './note';
+import { isFunctionWord } from './words';
 
 /** True for "get the contract to him" and "get it to her", but not for "get a quote from him". */
 function isTransfer(words: Token[]): boolean {
@@ -20,4 +32,15 @@ export function getTaskKind(words: Token[], verbKind: TaskKind): TaskKind {
   const phrase = TASK_PHRASES.matchAll(words)[0];
   if (phrase) return phrase.value;
   return isTransfer(words) ? 'send' : (TASK_OBJECTS.matchAll(words)[0]?.value ?? verbKind);
+}
+
+/** Takes the kind from the verb, or else from the noun. "Remind me about Ida tomorrow" has neither and is a follow-up. */
+export function getCommitmentKind(tokens: Token[], span: Span, name: Span | undefined): TaskKind {
+  const words = tokens.slice(span.start, span.end);
+  const verb = [TASK_PHRASES, CLAUSE_FINAL_TASK_VERBS, TASK_VERBS].flatMap((table) => table.matchAll(words))[0];
+  const noun = TASK_NOUNS.matchAt(words, DETERMINERS.skipPhrases(words, 0));
+  const namesOnlyPerson = words.every(
+    (word, offset) => isInSpan(name, span.start + offset) || isFunctionWord(word) || isDateToken(word),
+  );
+  return verb?.value ?? noun?.value ?? (name && namesOnlyPerson ? 'followUp' : 'other');
 }

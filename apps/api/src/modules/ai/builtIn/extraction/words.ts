@@ -15,7 +15,7 @@ import {
   PREPOSITIONS,
 } from '../vocabulary/grammar';
 import { CUES_AFTER_NAME, CUES_BEFORE_NAME, NAME_PARTICLES } from '../vocabulary/nameCues';
-import { ROLE_ADJECTIVES } from '../vocabulary/professions';
+import { ROLE_ACRONYMS, ROLE_ADJECTIVES } from '../vocabulary/professions';
 import { CLAUSE_FINAL_TASK_VERBS, COMMITMENTS, DOCUMENTS, TASK_PHRASES, TASK_VERBS } from '../vocabulary/taskCues';
 import { getSpanLine, type Note, type Span } from './note';
 
@@ -91,5 +91,14 @@ export function formatProperNoun(note: Note, span: Span): string {
         ? word
         : word.replace(/(?<=^|-|^mc|^[od]['’])[^ß\P{Ll}]/gu, (letter) => letter.toUpperCase()),
     )
+    .join(' ');
+}
+
+/** Restores a role's case where the note has none: "ux designer" and "UX DESIGNER" are both "UX designer". */
+export function formatRole(note: Note, span: Span): string {
+  const line = getSpanLine(note, span);
+  return (note.isUppercase ? line.toLowerCase() : line)
+    .split(' ')
+    .map((word) => (ROLE_ACRONYMS.hasWord({ key: word }) ? word.toUpperCase() : word))
     .join(' ');
 }

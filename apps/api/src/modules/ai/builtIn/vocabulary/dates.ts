@@ -77,6 +77,9 @@ export const DATE_CONNECTORS = definePhrases(`
   by, before, until, this, early, am, bis, den, dem, zum, spätestens, diese, diesen, kommenden, anfang
   at, from, about, like, etwa, ca., gegen, +, nach, for, für`);
 
+/** After a task, these make a date its deadline. The date in "she needs a flat by March" is none. */
+export const TASK_DEADLINE_CUES = definePhrases('deadline, frist, it|them|that|this by|before, es|das bis');
+
 /** In a task, these stand for the date that was named before it. */
 export const DATE_REFERENCES = definePhrases('then, that day, on the day, dann, an dem tag');
 

@@ -87,3 +87,6 @@ export const SERVICE_ENDINGS = `
 
 /** After a role, these make it a vacancy rather than a person: "CTO roles". */
 export const VACANCY_WORDS = definePhrases('role, roles, job, jobs, position, positions, stelle, stellen');
+
+export const ROLE_ACRONYMS = definePhrases(`
+  ceo, cfo, cto, coo, cmo, cio, cpo, vp, svp, md, gf, pm, gp, vc, dj, pa, hr, it, pr, qa, ux, ui, seo, ai, ml, sap, b2b`);
