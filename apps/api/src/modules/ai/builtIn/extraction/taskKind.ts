@@ -42,5 +42,5 @@ export function getCommitmentKind(tokens: Token[], span: Span, name: Span | unde
   const namesOnlyPerson = words.every(
     (word, offset) => isInSpan(name, span.start + offset) || isFunctionWord(word) || isDateToken(word),
   );
-  return verb?.value ?? noun?.value ?? (name && namesOnlyPerson ? 'followUp' : 'other');
+  return verb?.value ?? noun?.value ?? (name && isInSpan(span, name.start) && namesOnlyPerson ? 'followUp' : 'other');
 }

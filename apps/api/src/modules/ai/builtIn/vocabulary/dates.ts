@@ -78,7 +78,7 @@ export const DATE_CONNECTORS = definePhrases(`
   at, from, about, like, etwa, ca., gegen, +, nach, for, für`);
 
 /** After a task, these make a date its deadline. The date in "she needs a flat by March" is none. */
-export const TASK_DEADLINE_CUES = definePhrases('deadline, frist, it|them|that|this by|before, es|das bis');
+export const TASK_DEADLINE_CUES = definePhrases('deadline, frist, it|them|that|this|do by|before, es|das bis');
 
 /** In a task, these stand for the date that was named before it. */
 export const DATE_REFERENCES = definePhrases('then, that day, on the day, dann, an dem tag');
