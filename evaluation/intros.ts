@@ -1,4 +1,6 @@
 import type { Need } from '@/lib/api/types';
+import { splitText } from '@/lib/search/analysis/splitting';
+import { analyzeWord } from '@/lib/search/analysis/words';
 
 import { createBaseline } from './baseline';
 import type { Metric } from './metric';
@@ -28,15 +30,22 @@ function findPairs(network: LabelledNetwork, topicSource: TopicSource): Pair[] {
     .map(({ seekNeedId, offerNeedId, score }) => ({ seekId: seekNeedId, offerId: offerNeedId, score }));
 }
 
+/** Without this, "for" and "looking" would pair nearly every seek with every offer. */
+function removeStopWords(sentence: string): string {
+  return splitText(sentence)
+    .filter((word) => analyzeWord(word).isSubject)
+    .join(' ');
+}
+
 function findBaselinePairs(needs: readonly Need[]): Pair[] {
   const contactIds = new Map(needs.map(({ id, contactId }) => [id, contactId]));
   const offers = needs.filter(({ kind }) => kind === 'offer');
-  const baseline = createBaseline(offers.map(({ id, sentence }) => ({ id, text: sentence })));
+  const baseline = createBaseline(offers.map(({ id, sentence }) => ({ id, text: removeStopWords(sentence) })));
   return needs
     .filter(({ kind }) => kind === 'seek')
     .flatMap((seek) =>
       baseline
-        .search(seek.sentence, { filter: ({ id }) => contactIds.get(id) !== seek.contactId })
+        .search(removeStopWords(seek.sentence), { filter: ({ id }) => contactIds.get(id) !== seek.contactId })
         .map(({ id, score }) => ({ seekId: seek.id, offerId: String(id), score })),
     );
 }
@@ -44,7 +53,7 @@ function findBaselinePairs(needs: readonly Need[]): Pair[] {
 /** MiniSearch scores have no fixed scale, so the baseline gets the threshold that is best for this data. */
 function scoreBaseline(network: LabelledNetwork): PairScores {
   const pairs = findBaselinePairs(createEntries(network, 'labelled').flatMap(({ needs }) => needs));
-  const thresholds = new Set(pairs.map(({ score }) => Math.floor(score)));
+  const thresholds = new Set(pairs.map(({ score }) => score));
   return [...thresholds]
     .map((threshold) =>
       scorePairs(

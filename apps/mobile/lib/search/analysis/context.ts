@@ -1,6 +1,10 @@
 import { isBroadConcept, isJobConcept } from '../taxonomy/concepts';
 import type { Mention } from './mentions';
-import { namesAudience } from './tokens';
+import { namesAudience, type Token } from './tokens';
+
+const BUSINESS_NOUN =
+  /(?:practice|firm|agency|studio|business|company|clinic|startup|praxis|kanzlei|agentur|firma|betrieb)$/;
+const POSITION_NOUNS = ['job', 'role', 'position', 'stelle'];
 
 export function isJob({ term }: Mention): boolean {
   return isJobConcept(term.concept);
@@ -23,6 +27,14 @@ export function isAudience(mention: Mention): boolean {
   const [token] = mention.tokens;
   if (token?.attachment !== 'audience' || token.isVerb) return false;
   return !isJob(mention) || !isStrong(mention) || mention.tokens.some(namesAudience);
+}
+
+/** "customers for her law firm" and "an accounting job" name the seeker's own trade, and ask for no provider of it. */
+export function isOwnTrade({ tokens: [first], end }: Mention, tokens: readonly Token[]): boolean {
+  const next = tokens[end + 1];
+  const head = next && next.link === undefined ? next.word.key : '';
+  if (POSITION_NOUNS.includes(head)) return true;
+  return first?.isOwned === true && (BUSINESS_NOUN.test(head) || BUSINESS_NOUN.test(tokens[end]?.word.key ?? ''));
 }
 
 /** In "wants a deck before meeting investors", the investors are only the background of the request. */

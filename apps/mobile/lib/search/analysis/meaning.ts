@@ -5,6 +5,7 @@ import { getConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
 import type { ServiceType } from '../wordLists/serviceTypes';
+import { isOwnTrade } from './context';
 import { findMentions, type Mention } from './mentions';
 import { listServiceTypes } from './services';
 import { createTokens, type Token } from './tokens';
@@ -51,9 +52,17 @@ function findLanguageLessons(tokens: readonly Token[], mentions: readonly Mentio
   return [{ term, tokens: [{ ...token, attachment: undefined }], start, end: start }];
 }
 
+/** In an offer, one symptom is a coincidence. "gets rid of wasps and rats" names two, and is pest control. */
+function isCredibleInOffer({ term, start }: Mention, _index: number, mentions: readonly Mention[]): boolean {
+  if (term.strength !== 'problem') return true;
+  return mentions.some((other) => other.term.concept === term.concept && other.start !== start);
+}
+
 export function analyzeMeaning(words: readonly Word[], kind: NeedKind): Meaning {
   const tokens = createTokens(words.slice(0, MAX_WORD_COUNT), kind);
-  const termMentions = findMentions(tokens, kind === 'seek');
+  const termMentions = findMentions(tokens).filter(
+    kind === 'seek' ? (mention) => !isOwnTrade(mention, tokens) : isCredibleInOffer,
+  );
   const mentions = findLanguageLessons(tokens, termMentions).concat(termMentions);
   const knownTokens = new Set(
     mentions.flatMap((mention) => (mention.term.strength === 'strong' ? mention.tokens : [])),

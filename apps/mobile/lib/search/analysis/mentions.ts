@@ -78,11 +78,10 @@ function findSingleWords(_tokens: readonly Token[], token: Token, start: number)
 }
 
 /** Finds the taxonomy terms in a sentence. A phrase hides the terms inside it. */
-export function findMentions(tokens: readonly Token[], includesProblems: boolean): Mention[] {
+export function findMentions(tokens: readonly Token[]): Mention[] {
   const mentions: Mention[] = [];
   const usedTokens = new Set<Token>();
-  const isVisible = (mention: Mention): boolean =>
-    (includesProblems || mention.term.strength !== 'problem') && mention.tokens.some((token) => !usedTokens.has(token));
+  const isVisible = (mention: Mention): boolean => mention.tokens.some((token) => !usedTokens.has(token));
 
   for (const findCandidates of [findLongestPhrases, findLoosePairs, findSingleWords]) {
     tokens.forEach((token, start) => {

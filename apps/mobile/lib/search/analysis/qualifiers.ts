@@ -11,7 +11,9 @@ function canQualify({ word }: Token): boolean {
 function findNeighbor(mention: Mention, tokens: readonly Token[]): Token | undefined {
   const neighbor = tokens[isVerb(mention) ? mention.end + 1 : mention.start - 1];
   const link = isVerb(mention) ? neighbor?.link : mention.tokens[0]?.link;
-  return neighbor && link === undefined && !neighbor.isVerb && canQualify(neighbor) ? neighbor : undefined;
+  // "sports" in "sports lawyer" only looks like a verb, which would take a plural: "recruits lawyers".
+  const isObject = neighbor?.isVerb === true && mention.tokens[0]?.word.key.endsWith('s') === true;
+  return neighbor && link === undefined && !isObject && canQualify(neighbor) ? neighbor : undefined;
 }
 
 /** "boundary" in "a lawyer for a boundary dispute". An industry names the client, and not the speciality. */

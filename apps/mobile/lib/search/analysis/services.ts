@@ -6,7 +6,7 @@ import { PREMISES_WORDS, type ServiceType } from '../wordLists/serviceTypes';
 import type { Token } from './tokens';
 import { WEIGHT, type WeightedConcept } from './weights';
 
-/** "software" in "software developer" is part of the job's name, and no product. */
+/** "software" in "software developer" or "software startups" is part of a name, and no product. */
 function isPartOfJobName({ word }: Token, next: Token | undefined, jobStems: readonly string[]): boolean {
   const modifiesJob = next !== undefined && next.link === undefined && jobStems.includes(next.word.stem);
   return jobStems.includes(word.stem) || (word.serviceType === 'software' && modifiesJob);
@@ -24,7 +24,9 @@ export function listServiceTypes(
   kind: NeedKind,
 ): ServiceType[] {
   const subjects = concepts.filter(({ weight }) => weight > WEIGHT.context);
-  const jobStems = subjects.flatMap(({ concept, stems }) => (isJobConcept(concept) ? stems : []));
+  const jobStems = concepts.flatMap(({ concept, weight, stems }) =>
+    concept.kind === 'industry' || (isJobConcept(concept) && weight > WEIGHT.context) ? stems : [],
+  );
   // In "sold her house and needs a flat", the sale is only background.
   const isSubjectRequested = tokens.some(
     ({ word, isRequested }) => isRequested && subjects[0]?.stems.includes(word.stem),
@@ -32,7 +34,10 @@ export function listServiceTypes(
   return removeDuplicates(
     tokens.flatMap((token, index) => {
       const { word, attachment, isVerb, isRequested } = token;
-      if (word.serviceType === undefined || (attachment && !isVerb) || (isSubjectRequested && !isRequested)) return [];
+      // A defect states the service wherever it stands: "a guitar with a cracked neck".
+      const isDefect = kind === 'seek' && word.serviceType === 'repair';
+      const isPurpose = attachment !== undefined && !isVerb && !isDefect;
+      if (word.serviceType === undefined || isPurpose || (isSubjectRequested && !isRequested)) return [];
       const next = tokens[index + 1];
       return isPartOfJobName(token, next, jobStems) || hasOtherSense(token, next, kind) ? [] : word.serviceType;
     }),

@@ -14,9 +14,12 @@ export type Token = {
   /** The token is in a clause that a word such as "needs" or "sucht" starts. */
   isRequested: boolean;
   isVerb: boolean;
+  /** The token is in a noun phrase that a possessive starts: "her law firm". */
+  isOwned: boolean;
 };
 
 const WORDS_BEFORE_VERB = new Set(['to', 'who', 'can', 'could']);
+const POSSESSIVE = /^(?:her|his|their|my|our|(?:ihr|sein|mein|unser)(?:e[mnrs]?)?)$/;
 
 /** Endings of plural nouns for people and businesses. */
 const AUDIENCE_NOUN =
@@ -52,13 +55,15 @@ export function createTokens(words: readonly Word[], kind: NeedKind): Token[] {
   let attachment: Token['attachment'];
   let hasSubject = false;
   let isRequested = false;
+  let isOwned = false;
 
   words.forEach((word, index) => {
     const functionClass = getFunctionClass(word, kind);
+    if (functionClass !== undefined) isOwned = POSSESSIVE.test(word.key);
     if (functionClass === undefined) {
       const isVerb = isVerbPosition(word, words[index - 1]);
       for (const part of listParts(word)) {
-        tokens.push({ word: part, clauseIndex, link, attachment, isRequested, isVerb });
+        tokens.push({ word: part, clauseIndex, link, attachment, isRequested, isVerb, isOwned });
         link = undefined;
       }
       hasSubject ||= word.isSubject || word.terms.length > 0;

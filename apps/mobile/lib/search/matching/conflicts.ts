@@ -15,6 +15,8 @@ const EXPLICIT_SERVICE_TYPES: readonly ServiceType[] = [
   'inspection',
   'storage',
 ];
+/** Types that a seek of an object has to state. Someone who "wants a boat" needs no winter storage. */
+const AUXILIARY_SERVICE_TYPES: readonly ServiceType[] = ['transport', 'inspection', 'storage'];
 
 function areDisjoint(first: readonly string[], second: readonly string[]): boolean {
   return first.length > 0 && second.length > 0 && !hasCommonItem(first, second);
@@ -55,7 +57,7 @@ export function hasServiceConflict(seek: Meaning, offer: Meaning, concept?: Conc
     return offerTypes.includes('software') || offerTypes.includes('teaching') || seekTypes.includes('teaching');
   }
   if (offerTypes.length === 0) return hasCommonItem(seekTypes, EXPLICIT_SERVICE_TYPES);
-  return seekTypes.length > 0;
+  return seekTypes.length > 0 || hasCommonItem(offerTypes, AUXILIARY_SERVICE_TYPES);
 }
 
 /** A broad concept stands for its specialities only while no other speciality narrows it: "sports lawyer". */

@@ -5,6 +5,7 @@ import { analyzeWord, type Word } from '../analysis/words';
 import { removeDuplicates } from '../collections';
 import type { ContactRecord, Indexes } from '../contactRecords';
 import { findBestConceptPair } from '../matching/scoring';
+import { listSynonyms } from './coverage';
 import { parseQuestion, type Question, type RetrievalRequest } from './question';
 import { rankContacts, type RankedContact } from './ranking';
 
@@ -33,29 +34,28 @@ function countStems(words: readonly Word[], stems: ReadonlySet<string>): number 
   return new Set(words.filter((word) => hasStem(word, stems)).map(({ stem }) => stem)).size;
 }
 
-function listQuestionStems({ words, termWords, place }: Question): string[] {
+function listQuestionStems({ words, termWords, place, form }: Question): string[] {
   const subjectWords = [...words, ...termWords].filter((word) => word.isSubject);
   const searchedWords = subjectWords.length > 0 || place ? subjectWords : words;
-  return [...searchedWords, ...(place ? [place] : [])].map(({ stem }) => stem);
+  const synonyms = form === 'recollection' ? searchedWords.flatMap(listSynonyms) : [];
+  return [...searchedWords, ...synonyms, ...(place ? [place] : [])].map(({ stem }) => stem);
 }
 
-function listConceptStems({ meaning, termMeanings }: Question, { need }: RankedContact): readonly string[] {
-  if (!need) return [];
-  const pairs = [meaning, ...termMeanings].map((asked) => findBestConceptPair(asked, need.meaning));
-  return pairs.find((pair) => pair !== undefined)?.offer.stems ?? [];
+function listConceptStems({ match }: RankedContact): readonly string[] {
+  return (match && findBestConceptPair(match.reading, match.need.meaning)?.offer.stems) ?? [];
 }
 
 function rankSentences(
   record: ContactRecord,
   needKind: NeedKind,
-  { need: matchedNeed }: RankedContact,
+  { match }: RankedContact,
   stems: ReadonlySet<string>,
 ): (Need | Note)[] {
   // Needs precede notes in `documents`, so the short sentence wins a tie with the note that contains it.
   return record.documents
     .flatMap(({ source, field, words }) => {
       if ('name' in source || (field !== needKind && field !== 'note')) return [];
-      const conceptRelevance = source.id === matchedNeed?.needId ? CONCEPT_MATCH_WORD_COUNT : 0;
+      const conceptRelevance = source.id === match?.need.needId ? CONCEPT_MATCH_WORD_COUNT : 0;
       return { source, relevance: countStems(words, stems) + conceptRelevance };
     })
     .filter(({ relevance }) => relevance > 0)
@@ -75,7 +75,7 @@ export function retrieveCandidates(indexes: Indexes, request: RetrievalRequest):
   const questionStems = listQuestionStems(question);
   return rankContacts(indexes, question, MAX_CANDIDATE_COUNT).map((ranked) => {
     const record = indexes.records.get(ranked.contactId);
-    const stems = new Set([...questionStems, ...listConceptStems(question, ranked)]);
+    const stems = new Set([...questionStems, ...listConceptStems(ranked)]);
     const sources = record ? rankSentences(record, question.needKind, ranked, stems) : [];
     return {
       contactId: ranked.contactId,

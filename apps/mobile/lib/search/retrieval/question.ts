@@ -6,9 +6,17 @@ import { analyzeWord, analyzeWords, listParts, type Word } from '../analysis/wor
 import { removeDuplicates } from '../collections';
 import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
+import { correctSpelling, isUnknown } from './spelling';
 import { countPostings, type Field, type WordIndex } from './wordIndex';
 
 export type RetrievalRequest = { question: string; searchTerms: readonly string[]; needKind: NeedKind };
+
+/**
+ * - `recollection` describes a remembered person: "The one with the hat".
+ * - `problem` describes a situation, and leaves open who could help: "The ceiling drips".
+ * - `request` asks for something: "Who fixes roofs?", "I need a roofer".
+ */
+type QuestionForm = 'recollection' | 'problem' | 'request';
 
 export type Question = {
   needKind: NeedKind;
@@ -22,56 +30,18 @@ export type Question = {
   /** Where the contact, or the contact's family, has to be. */
   place: Word | undefined;
   placeField: 'homeCity' | 'familyLocation';
-  /** The question describes a remembered person instead of a need. */
-  isRecollection: boolean;
+  form: QuestionForm;
 };
 
 const MAX_WORD_COUNT = 80;
-const MAX_CORRECTION_COUNT = 3;
-const MIN_CORRECTED_LENGTH = 5;
-/** In a longer question, an unknown short word is more often a correct word that no note happens to use. */
-const MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS = 3;
-const MIN_LONG_WORD_LENGTH = 9;
+/** Fewer words are keywords. */
+const MIN_PROBLEM_WORD_COUNT = 4;
 
 const DEFINITE_ARTICLES = ['the', 'der', 'die'];
+/** Attach a description to the noun before them: "the baker who…", "der Bäcker mit…". */
+const DESCRIPTION_LINKS = ['one', 'who', 'whose', 'with', 'from', 'i', 'mit', 'vom', 'aus', ','];
 const DIRECTION_WORDS = ['to', 'nach'];
 const CLOSING_PLACE = /\b(?:in|near) (\p{Lu}\p{Ll}+)\??$/u;
-
-function isUnknown(wordIndex: WordIndex, word: Word): boolean {
-  return (
-    word.isSubject &&
-    !word.nameType &&
-    word.terms.length === 0 &&
-    !getLexicon().stemsByKey.has(word.key) &&
-    countPostings(wordIndex, word) === 0 &&
-    (word.parts.length === 0 || word.parts.some((part) => isUnknown(wordIndex, part)))
-  );
-}
-
-/** The nearest word of the contacts or the taxonomy. Among equally near words, the most frequent one. */
-function correctWord(wordIndex: WordIndex, word: Word): Word {
-  // Two edits turn many a correct word into a taxonomy term: "drowning" into "drawing".
-  const termCorrections = getLexicon()
-    .dictionary.findCorrections(word.key)
-    .filter(({ distance }) => distance === 1 || word.key.length >= MIN_LONG_WORD_LENGTH);
-  const corrections = [...wordIndex.dictionary.findCorrections(word.key), ...termCorrections]
-    .map(({ key, distance }) => ({ word: analyzeWord(key), distance }))
-    .sort(
-      (first, second) =>
-        first.distance - second.distance ||
-        countPostings(wordIndex, second.word) - countPostings(wordIndex, first.word),
-    );
-  return corrections[0]?.word ?? word;
-}
-
-function correctSpelling(wordIndex: WordIndex, words: readonly Word[]): Word[] {
-  const isShort = words.filter((word) => word.isSubject).length <= MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS;
-  const minLength = isShort ? MIN_CORRECTED_LENGTH : MIN_LONG_WORD_LENGTH;
-  const misspelled = words
-    .filter((word) => word.key.length >= minLength && isUnknown(wordIndex, word))
-    .slice(0, MAX_CORRECTION_COUNT);
-  return words.map((word) => (misspelled.includes(word) ? correctWord(wordIndex, word) : word));
-}
 
 /** A listed city, a place that some contact has, or an unknown capitalized word in a closing "in …". */
 function findPlace(wordIndex: WordIndex, words: readonly Word[], question: string): Word | undefined {
@@ -86,19 +56,31 @@ function findPlace(wordIndex: WordIndex, words: readonly Word[], question: strin
   return words.find(isCity) ?? words.find(isContactPlace) ?? words.find(isUnlistedPlace);
 }
 
-/** A compound that no contact has is looked up by its parts. */
+/** A compound that no contact has and no word list knows is looked up by its parts. */
 function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
   const isName = (word: Word): boolean => word.key.length > 2 && wordIndex.getPostings('name', word).size > 0;
   const contentWords = words.filter((word) => word.functionClass === undefined || (words.length <= 2 && isName(word)));
-  return removeDuplicates(
-    contentWords.flatMap((word) => (countPostings(wordIndex, word) > 0 ? word : listParts(word))),
-  );
+  const isWhole = (word: Word): boolean =>
+    countPostings(wordIndex, word) > 0 || getLexicon().everydayKeys.has(word.key);
+  return removeDuplicates(contentWords.flatMap((word) => (isWhole(word) ? word : listParts(word))));
 }
 
-/** "Who did I meet…" and "The one with the hat" describe a person. "The boiler is broken" describes a need. */
+/** "The one with the hat" and "The tall banker" describe a person. "The boiler is broken" describes a need. */
 function describesPerson(words: readonly Word[], meaning: Meaning): boolean {
-  if (words.some(({ key }) => getLexicon().recollectionWords.has(key))) return true;
-  return DEFINITE_ARTICLES.includes(words[0]?.key ?? '') && findMainConcept(meaning) === undefined;
+  const { recollectionWords } = getLexicon();
+  if (words.some(({ key }) => recollectionWords.has(key))) return true;
+  if (!DEFINITE_ARTICLES.includes(words[0]?.key ?? '')) return false;
+  const link = words.slice(1).find(({ functionClass }) => functionClass !== undefined);
+  return link ? DESCRIPTION_LINKS.includes(link.key) : findMainConcept(meaning) === undefined;
+}
+
+function classifyQuestion(words: readonly Word[], meaning: Meaning): QuestionForm {
+  if (describesPerson(words, meaning)) return 'recollection';
+  const main = findMainConcept(meaning);
+  const isNamed = main?.weight === WEIGHT.primary && (isJobConcept(main.concept) || meaning.serviceTypes.length > 0);
+  const isRequested = isNamed && words.some(({ functionClass }) => functionClass === 'request');
+  const isSentence = words.length >= MIN_PROBLEM_WORD_COUNT && !getLexicon().requestOpeners.has(words[0]?.key ?? '');
+  return isSentence && !isRequested ? 'problem' : 'request';
 }
 
 /** Whoever ships a container "to Hamburg" need not live there. */
@@ -112,9 +94,9 @@ export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, nee
   const { familyWords, recollectionWords } = getLexicon();
   const words = correctSpelling(wordIndex, analyzeWords(question).slice(0, MAX_WORD_COUNT));
   const meaning = analyzeMeaning(words, 'seek');
-  const isRecollection = describesPerson(words, meaning);
+  const form = classifyQuestion(words, meaning);
   // In a description, a place is one more detail: where they met, or where the person went.
-  const namedPlace = isRecollection ? undefined : findPlace(wordIndex, words, question);
+  const namedPlace = form === 'recollection' ? undefined : findPlace(wordIndex, words, question);
   const place = namedPlace && !isDestination(namedPlace, words, meaning) ? namedPlace : undefined;
   const isAboutFamily = meaning.subjectStems.length <= 2 && words.some(({ key }) => familyWords.has(key));
   return {
@@ -125,6 +107,6 @@ export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, nee
     termWords: listLookupWords(wordIndex, searchTerms.flatMap(analyzeWords).slice(0, MAX_WORD_COUNT)),
     place,
     placeField: isAboutFamily ? 'familyLocation' : 'homeCity',
-    isRecollection,
+    form,
   };
 }

@@ -1,23 +1,22 @@
 import { findMainConcept } from '../analysis/meaning';
 import { WEIGHT } from '../analysis/weights';
 import type { Indexes } from '../contactRecords';
-import type { IndexedNeed } from '../matching/needIndex';
 import { MATCH_THRESHOLD } from '../matching/scoring';
 import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
+import { matchConcepts, type ConceptMatch } from './conceptMatches';
 import { createCoverage } from './coverage';
 import type { Question } from './question';
 
-export type RankedContact = { contactId: string; score: number; need: IndexedNeed | undefined };
+export type RankedContact = { contactId: string; score: number; match: ConceptMatch | undefined };
 
 const ANSWER_THRESHOLD = 0.5;
-/** The share of its words that answers a question. A description is often paraphrased, so it needs less. */
-const MIN_COVERAGE = { service: 0.75, description: 0.55 };
-const MIN_CONCEPT_SCORE = 0.35;
+/**
+ * The share of its words that answers a question. A description is often paraphrased, so it needs less,
+ * and still less once two of its details agree.
+ */
+const MIN_COVERAGE = { service: 0.75, description: 0.55, severalDetails: 0.38 };
 const MAX_CONTACT_COUNT = 60;
-const SEARCH_TERM_WEIGHT = 0.9;
-/** A role counts less once the contact's offers say what exactly they do. */
-const SUPERSEDED_ROLE_WEIGHT = 0.9;
 /** The share of the score that the weaker of the two signals contributes. */
 const SECOND_SIGNAL_SHARE = 0.25;
 /** Keeps a contact among the candidates, but below `ANSWER_THRESHOLD`. */
@@ -38,10 +37,10 @@ function combineSignals(first: number, second: number): number {
 }
 
 /** False for a description of a person, and for "I'm in Lisbon next week, who could I have coffee with?". */
-function asksForService({ meaning, needKind, isRecollection }: Question): boolean {
+function asksForService({ meaning, needKind, form }: Question): boolean {
   const main = findMainConcept(meaning);
   if (needKind === 'seek') return true;
-  if (isRecollection || main === undefined) return false;
+  if (form === 'recollection' || main === undefined) return false;
   // "Who plays the tuba?" can ask for a remembered detail.
   return (
     meaning.serviceTypes.some((type) => type !== 'companionship') ||
@@ -49,37 +48,22 @@ function asksForService({ meaning, needKind, isRecollection }: Question): boolea
   );
 }
 
-function matchConcepts(
-  { needIndex, records }: Indexes,
-  question: Question,
-  isEligible: (contactId: string) => boolean,
-): Map<string, RankedContact> {
-  const matches = new Map<string, RankedContact>();
-  for (const meaning of [question.meaning, ...question.termMeanings]) {
-    const isTerm = meaning !== question.meaning;
-    const found = needIndex.findMatches({
-      meaning,
-      kind: question.needKind,
-      minScore: MIN_CONCEPT_SCORE,
-      maxContactCount: isTerm ? MAX_CONTACT_COUNT / 2 : MAX_CONTACT_COUNT,
-      isEligible: ({ contactId }) => isEligible(contactId),
-    });
-    for (const { need, score: needScore } of found) {
-      const { contactId } = need;
-      const isSuperseded =
-        need.needId === null && records.get(contactId)?.documents.some(({ field }) => field === 'offer');
-      const score = needScore * (isTerm ? SEARCH_TERM_WEIGHT : 1) * (isSuperseded ? SUPERSEDED_ROLE_WEIGHT : 1);
-      if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { contactId, score, need });
-    }
-  }
-  return matches;
-}
-
 function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: string) => boolean): RankedContact[] {
   const conceptMatches = matchConcepts(indexes, question, isEligible);
-  const coverage = createCoverage(indexes, question.words, question.needKind);
-  const termCoverage = createCoverage(indexes, question.termWords, question.needKind);
-  const minCoverage = asksForService(question) ? MIN_COVERAGE.service : MIN_COVERAGE.description;
+  const { words, termWords, needKind, form } = question;
+  const isService = asksForService(question);
+  const termStems = (isService && findMainConcept(question.meaning)?.stems) || [];
+  const coverage = createCoverage(indexes, words, {
+    needKind,
+    termStems,
+    usesSynonyms: !isService && form !== 'problem',
+  });
+  const termCoverage = createCoverage(indexes, termWords, { needKind, termStems: [], usesSynonyms: false });
+  const getMinCoverage = (contactId: string): number => {
+    if (isService) return MIN_COVERAGE.service;
+    const hasSeveralDetails = form === 'recollection' && coverage.countSpecificWords(contactId) > 1;
+    return hasSeveralDetails ? MIN_COVERAGE.severalDetails : MIN_COVERAGE.description;
+  };
   const contactIds = new Set([
     ...conceptMatches.keys(),
     ...coverage.findContactIds(isEligible),
@@ -89,12 +73,16 @@ function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: st
     const match = conceptMatches.get(contactId);
     const conceptScore = calibrateScore(match?.score ?? 0, MATCH_THRESHOLD);
     const wordScore = Math.max(
-      calibrateScore(coverage.scoreContact(contactId), minCoverage),
+      calibrateScore(coverage.scoreContact(contactId), getMinCoverage(contactId)),
       termCoverage.scoreContact(contactId) * CANDIDATE_ONLY_FACTOR,
     );
-    const score = combineSignals(conceptScore * (question.isRecollection ? CANDIDATE_ONLY_FACTOR : 1), wordScore);
-    return { contactId, score, need: match?.need };
+    const score = combineSignals(conceptScore * (form === 'recollection' ? CANDIDATE_ONLY_FACTOR : 1), wordScore);
+    return { contactId, score, match };
   });
+}
+
+function hasAnswer(contacts: readonly RankedContact[]): boolean {
+  return contacts.some(({ score }) => score >= ANSWER_THRESHOLD);
 }
 
 function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Question['place']>): RankedContact[] {
@@ -105,20 +93,24 @@ function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Qu
   const isAtPlace = (contactId: string): boolean =>
     residents.has(contactId) || mentions.some((postings) => postings.has(contactId));
 
-  const subjectWords = [...question.words, ...question.termWords].filter((word) => word.isSubject);
-  const hasSubject = subjectWords.some(({ key }) => !getLexicon().visitWords.has(key));
-  const ranked = hasSubject ? rankBySubject(indexes, question, isAtPlace) : [];
-  if (ranked.some(({ score }) => score >= ANSWER_THRESHOLD)) return ranked;
-  if (hasSubject && asksForService(question)) {
+  const { visitWords } = getLexicon();
+  const isService = asksForService(question);
+  const isVisit = !isService && question.words.some(({ key }) => visitWords.has(key));
+  const hasSubject = [...question.words, ...question.termWords].some(
+    ({ key, isSubject }) => isSubject && !visitWords.has(key),
+  );
+  if (hasSubject) {
+    const local = rankBySubject(indexes, question, isAtPlace);
+    if (hasAnswer(local)) return local;
+    const elsewhere = rankBySubject(indexes, question, () => true);
+    // In "our supplier from Shenzhen speaks no English", the place is part of the problem.
+    if (question.form === 'problem' && !isVisit && hasAnswer(elsewhere)) return elsewhere;
     // Matches elsewhere are no answer, but stay candidates for the selection step.
-    return rankBySubject(indexes, question, () => true).map((contact) => ({
-      ...contact,
-      score: contact.score * CANDIDATE_ONLY_FACTOR,
-    }));
+    if (isService) return elsewhere.map((contact) => ({ ...contact, score: contact.score * CANDIDATE_ONLY_FACTOR }));
   }
   return [...residents.keys()]
     .slice(0, MAX_CONTACT_COUNT)
-    .map((contactId) => ({ contactId, score: RESIDENT_SCORE, need: undefined }));
+    .map((contactId) => ({ contactId, score: RESIDENT_SCORE, match: undefined }));
 }
 
 /** The contacts that may answer `question`, best first. From a score of 0.5 upward a contact is an answer. */

@@ -19,6 +19,7 @@ export function createConcept(id: string, { en, de, kind, isLocal }: ConceptDefi
     isLocal: isLocal ?? false,
     ancestors: [],
     specialityCount: 0,
+    wordKeys: [],
     relations: new Map(),
   };
 }

@@ -2,8 +2,9 @@ import { getWordKey, splitText } from '../analysis/splitting';
 import { stemWord } from '../analysis/stemming';
 import { getOrCreate } from '../collections';
 import { createDictionary, type Dictionary } from '../dictionary';
-import { compileWordLists, type WordLists } from '../wordLists/wordLists';
+import { compileWordLists, parseKeys, type WordLists } from '../wordLists/wordLists';
 import { createConcept, getConcept, linkConcept } from './concepts';
+import { CUES } from './cues';
 import { DOMAINS } from './domains';
 import type { Concept, ConceptDefinition, Term, TermStrength } from './types';
 
@@ -18,15 +19,37 @@ export type Lexicon = WordLists & {
   termStems: Set<string>;
   /** Keys of the words in strong terms, for spelling correction. */
   dictionary: Dictionary;
+  /** How strongly a word points to each concept, by its stem. */
+  associations: Map<string, Map<Concept, number>>;
+  /** Keys of the cues and synonyms, which are spelled correctly even if no contact uses them. */
+  everydayKeys: Set<string>;
 };
+
+const ASSOCIATION = { term: 1, cue: 0.9, partOfTerm: 0.4 };
+
+function associateStem({ associations }: Lexicon, stem: string, concept: Concept, weight: number): void {
+  const weights = getOrCreate(associations, stem, () => new Map<Concept, number>());
+  weights.set(concept, Math.max(weight, weights.get(concept) ?? 0));
+}
+
+function addCues(lexicon: Lexicon, concept: Concept, cues: string): void {
+  for (const key of parseKeys(cues)) {
+    lexicon.everydayKeys.add(key);
+    associateStem(lexicon, stemWord(key), concept, ASSOCIATION.cue);
+  }
+}
 
 function addTerm(lexicon: Lexicon, concept: Concept, strength: TermStrength, text: string): void {
   const allKeys = splitText(text).map(getWordKey);
   const keys = allKeys.filter((key) => !lexicon.functionWords.has(key));
   const hasConjunction = allKeys.some((key) => lexicon.functionWords.get(key) === 'conjunction');
   const stems = keys.map((key) => getOrCreate(lexicon.stemsByKey, key, () => stemWord(key)));
-  for (const stem of stems) lexicon.termStems.add(stem);
+  for (const stem of stems) {
+    lexicon.termStems.add(stem);
+    associateStem(lexicon, stem, concept, stems.length === 1 ? ASSOCIATION.term : ASSOCIATION.partOfTerm);
+  }
   if (strength === 'strong') keys.forEach(lexicon.dictionary.add);
+  if (strength === 'strong' && keys.length === 1) concept.wordKeys.push(...keys);
   const terms = stems.length === 1 ? lexicon.wordTerms : lexicon.phraseTerms;
   getOrCreate(terms, stems.slice(0, 2).join(' '), () => []).push({ concept, strength, keys, stems, hasConjunction });
 }
@@ -39,14 +62,17 @@ function addTerms(lexicon: Lexicon, concept: Concept, definition: ConceptDefinit
 }
 
 function* compileLexicon(): Generator<void, Lexicon> {
+  const wordLists = yield* compileWordLists();
   const lexicon: Lexicon = {
-    ...(yield* compileWordLists()),
+    ...wordLists,
     concepts: new Map(),
     wordTerms: new Map(),
     phraseTerms: new Map(),
     stemsByKey: new Map(),
     termStems: new Set(),
     dictionary: createDictionary(),
+    associations: new Map(),
+    everydayKeys: new Set([...wordLists.synonyms.values()].flat()),
   };
   const definitions = DOMAINS.flatMap((domain) => Object.entries(domain));
   for (const [id, definition] of definitions) lexicon.concepts.set(id, createConcept(id, definition));
@@ -54,6 +80,10 @@ function* compileLexicon(): Generator<void, Lexicon> {
     yield;
     linkConcept(lexicon.concepts, id, definition);
     addTerms(lexicon, getConcept(lexicon.concepts, id), definition);
+  }
+  for (const [id, cues] of Object.entries(CUES)) {
+    yield;
+    addCues(lexicon, getConcept(lexicon.concepts, id), cues);
   }
   return lexicon;
 }

@@ -28,11 +28,17 @@ export type ConceptDefinition = {
   terms?: string;
   /** Ambiguous words, which count only when the sentence names nothing clearer. */
   weakTerms?: string;
-  /** How people describe the problem. Read only in seeks and questions. */
+  /** How people describe the problem. In an offer, one counts only beside another term of the concept. */
   problemTerms?: string;
 };
 
 export type Domain = Readonly<Record<string, ConceptDefinition>>;
+
+/**
+ * Everyday words that occur when people describe the problem that a concept solves, separated by spaces, by concept id.
+ * One such word proves little, so cues serve questions only, and never make an intro.
+ */
+export type Cues = Readonly<Record<string, string>>;
 
 export type Concept = {
   id: string;
@@ -42,6 +48,8 @@ export type Concept = {
   /** Nearest first. */
   ancestors: Concept[];
   specialityCount: number;
+  /** Keys of the strong terms of one word. */
+  wordKeys: string[];
   /** How well an offer of the key concept serves a seek of this concept, from 0 to 1. */
   relations: Map<Concept, number>;
 };

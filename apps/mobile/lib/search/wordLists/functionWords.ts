@@ -85,12 +85,16 @@ export const GENERIC_WORDS = `able above abroad access act active actually add a
   übernehmen übernimmt`;
 
 /** Mark a question that describes a remembered person instead of a need. */
-export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap remember did wore trug
+export const RECOLLECTION_WORDS = `met guy woman lady bloke fellow chap gentleman remember did wore wears trug trägt
   kennengelernt getroffen traf hieß typ dame`;
+
+/** Start a question that asks for somebody directly. */
+export const REQUEST_OPENERS = `who whom whose which do does is are any anyone anybody find show list search can could
+  wer wen wem wessen welche welcher kenne kennst gibt habe hab ist kann finde zeig zeige`;
 
 /** Say why the user visits a place, and not whom they look for there. */
 export const VISIT_WORDS = `coffee drink drinks beer lunch dinner breakfast trip conference flying travelling traveling
-  kaffee bier essen mittagessen abendessen reise konferenz fliege fahre`;
+  meet catch lives based treffen besuchen wohnt kaffee bier essen mittagessen abendessen reise konferenz fliege fahre`;
 
 /** Mark a question about where a contact's family is. */
 export const FAMILY_WORDS = `family parents relatives roots mother father familie eltern verwandte verwandtschaft`;

@@ -18,7 +18,7 @@ export const SERVICE_TYPE_WORDS = {
   companionship: `partner buddy companion mate opponent teammate play spielen spielt mitspieler mitstreiter gruppe`,
   transport: `deliver delivery haul moved transported transportieren überführt überführung`,
   inspection: `inspect inspection inspector appraise appraisal appraiser valuation value valuer authenticate
-    gutachten gutachter begutachtet prüft prüfer schätzen schätzt sachverständiger`,
+    checked worth wert gutachten gutachter begutachtet prüft prüfer schätzen schätzt sachverständiger`,
   storage: `store storage boarding mooring berth lagern einlagern stellplatz liegeplatz`,
   software: `software tool app platform saas plattform`,
 };

@@ -91,7 +91,8 @@ export const AGRICULTURE: Domain = {
     en: 'plants and seeds',
     de: 'Pflanzen und Saatgut',
     kind: 'object',
-    terms: 'tree nursery, seedlings, saplings, perennials, baumschule, saatgut, stauden, setzlinge',
+    terms: `tree nursery, seedlings, saplings, perennials, baumschule, saatgut, stauden, setzlinge, nursery trees,
+      nursery plants, young trees, gärtnerei`,
   },
   greenhouses: {
     en: 'greenhouses',

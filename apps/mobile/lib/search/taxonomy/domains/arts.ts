@@ -41,7 +41,8 @@ export const ARTS: Domain = {
     en: 'picture framing',
     de: 'Einrahmungen',
     isLocal: true,
-    terms: 'framer, frame pictures, frame prints, bilderrahmen, rahmen lassen, einrahmen',
+    terms: `framer, frame pictures, frame prints, bilderrahmen, rahmen lassen, einrahmen, rahmt bilder, poster framed,
+      picture framed, print framed, painting framed`,
   },
   antiques: { en: 'antiques', de: 'Antiquitäten', kind: 'object', terms: 'antique, heirloom, erbstück, antik' },
   auctions: {
@@ -96,7 +97,7 @@ export const ARTS: Domain = {
     kind: 'object',
     terms: `jewelry, jeweller, goldsmith, silversmith, wedding rings, engagement ring, necklace, gemstones, diamonds,
       goldschmied, eheringe, trauringe, verlobungsring, juwelier, jewellery designer, jewelry designer,
-      schmuckdesigner`,
+      schmuckdesigner, wedding bands, schmuckstück`,
     weakTerms: 'ring, brooch, kette',
   },
   watches: {

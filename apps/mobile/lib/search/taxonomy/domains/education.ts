@@ -7,7 +7,7 @@ export const EDUCATION: Domain = {
     kind: 'skill',
     isLocal: true,
     terms: `tutor, homework, exam preparation, exam prep, nachhilfelehrer, hausaufgaben, prüfungsvorbereitung,
-      private tutor, gcse, nachhilfeunterricht`,
+      private tutor, gcse, nachhilfeunterricht, private teacher, privatlehrer, lernhilfe, after school help`,
     weakTerms: 'chemistry, abitur',
     problemTerms: `grades, failing, exams, noten, versetzung, klassenarbeit, school marks, sitzenbleiben,
       struggling school, behind school, schlechte noten, schule schwer, exam`,

@@ -69,8 +69,8 @@ export const ENGINEERING: Domain = {
     en: 'acoustics',
     de: 'Akustik',
     kind: 'skill',
-    terms: `acoustician, acoustic, soundproofing, soundproof, noise control, raumakustik, schallschutz,
-      schalldämmung, lärmschutz, akustiker`,
+    terms: `acoustician, acoustic, soundproofing, soundproof, noise control, raumakustik, schallschutz, schalldämmung,
+      lärmschutz, akustiker, fixes echo, room acoustics, sound insulation`,
     problemTerms: 'echo, echoes, noisy, noise, hallt, lärm, hellhörig, reverb',
   },
   batteries: {
@@ -103,7 +103,8 @@ export const ENGINEERING: Domain = {
     en: 'laboratory testing',
     de: 'Laboranalysen',
     terms: `lab test, lab analysis, test samples, water testing, soil testing, soil analysis, bodenanalyse,
-      wasseranalyse, shelf life testing, prüflabor, bodenproben, testing lab, product testing`,
+      wasseranalyse, shelf life testing, prüflabor, bodenproben, testing lab, product testing, tests water,
+      water analysed, tests soil, laboranalyse, legionella, legionellen`,
   },
   labSpace: {
     en: 'laboratory space',

@@ -10,7 +10,8 @@ export const FOOD: Domain = {
       verpflegung, fingerfood, foodtruck, canapes, canapés, häppchen, food guests, food party, food wedding,
       food event, feed guests, essen gäste, essen feier, cook guests, mietkoch, personal chef, canteen, kantine,
       mittagessen, cooks events, cooks weddings, cooks parties, kocht feiern, kocht events, supper club, buffets,
-      event catering, wedding catering, corporate catering, street food, pop up dinners`,
+      event catering, wedding catering, corporate catering, street food, pop up dinners, event food, party food,
+      essenslieferung`,
     weakTerms: 'chef, cook, cooks, food, koch, köchin, kocht, essen',
     problemTerms: `feed, guests, gäste, verköstigen, bewirten, bewirtung, lunch, dinner, feed people, food people,
       essen personen, verpflegen, wedding menu, vegan food`,
@@ -20,7 +21,7 @@ export const FOOD: Domain = {
     de: 'Kochkurse',
     kind: 'skill',
     terms: `cooking course, cookery, cooking lessons, cooking workshop, learn cook, teach cooking, kochen lernen,
-      kochschule, kochkurs`,
+      kochschule, kochkurs, kochunterricht`,
   },
   bakery: {
     en: 'bread and pastries',
@@ -140,7 +141,8 @@ export const FOOD: Domain = {
     en: 'catering equipment',
     de: 'Gastrotechnik',
     kind: 'object',
-    terms: 'kitchen equipment, großküchentechnik, gastrobedarf, pizza oven',
+    terms: `kitchen equipment, großküchentechnik, gastrobedarf, pizza oven, restaurant equipment, kitchen gear,
+      gastrogeräte`,
   },
   vending: {
     en: 'vending machines',

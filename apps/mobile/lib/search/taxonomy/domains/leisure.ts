@@ -65,7 +65,7 @@ export const LEISURE: Domain = {
     de: 'Haarschnitte',
     isLocal: true,
     terms: `hairdresser, hair stylist, hairstylist, barber, haircut, cuts hair, colourist, balayage, bridal hair,
-      friseur, frisör, frisur, haare schneiden, barbier, wigs, perücke`,
+      friseur, frisör, frisur, haare schneiden, barbier, wigs, perücke, coiffeur, friseurin, hair salon`,
   },
   makeup: {
     en: 'make-up',
@@ -89,7 +89,7 @@ export const LEISURE: Domain = {
     de: 'Stilberatung',
     kind: 'skill',
     terms: `stylist, personal shopper, image consultant, colour analysis, farbberatung, typberatung,
-      wardrobe consultation, personal stylist`,
+      wardrobe consultation, personal stylist, work wardrobe, dress better`,
     problemTerms: 'outfits, wear, kleiderschrank',
   },
   tailoring: {
@@ -98,8 +98,8 @@ export const LEISURE: Domain = {
     isLocal: true,
     terms: `tailor, seamstress, alterations, dressmaker, bespoke suit, schneider, maßanzug, hem, made measure suit,
       alter dress, alter suit, änderungsschneiderei, maßschneider, kleid ändern, hose kürzen, mend clothes,
-      clothing repair, alters clothes, ändert kleidung, näht kleider, dress shortened, dress altered, shorten,
-      kürzen, enger machen`,
+      clothing repair, alters clothes, ändert kleidung, näht kleider, dress shortened, dress altered, shorten, kürzen,
+      enger machen, ändert anzüge, clothes altered`,
     problemTerms: 'suit, anzug, dress, kleid, trousers, hose, zip, reißverschluss, sleeves, ärmel',
   },
   bridalWear: {

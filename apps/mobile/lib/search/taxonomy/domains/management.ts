@@ -131,7 +131,7 @@ export const MANAGEMENT: Domain = {
     de: 'Brandschutz',
     kind: 'skill',
     terms: `fire protection, fire extinguisher, smoke detectors, feuerlöscher, rauchmelder, sprinkler, fire risk,
-      fire risk assessment, fire inspection`,
+      fire risk assessment, fire inspection, evacuation plan, brandschutzbeauftragter`,
   },
   firstAid: {
     en: 'first aid',

@@ -22,7 +22,7 @@ export const MEDICINE: Domain = {
     isLocal: true,
     parent: 'doctor',
     terms: `pediatrician, paediatrician, children doctor, kinderarzt, kinderärztin, pediatrics, kindermedizin,
-      kinderarztpraxis`,
+      kinderarztpraxis, child doctor, kids doctor, baby doctor`,
   },
   dermatology: {
     en: 'dermatology',
@@ -30,7 +30,7 @@ export const MEDICINE: Domain = {
     isLocal: true,
     parent: 'doctor',
     terms: `dermatologist, eczema, hautarzt, hautärztin, dermatologe, skin doctor, skin cancer, neurodermitis,
-      dermatologin`,
+      dermatologin, skin specialist`,
     weakTerms: 'skin',
     problemTerms: 'rash, mole, acne, psoriasis, ausschlag, muttermal, akne, itchy, haut',
   },
@@ -95,7 +95,8 @@ export const MEDICINE: Domain = {
     de: 'Brillen',
     isLocal: true,
     related: ['eyeCare'],
-    terms: 'optometrist, glasses, spectacles, contact lenses, optiker, augenoptiker, brille, kontaktlinsen',
+    terms: `optometrist, glasses, spectacles, contact lenses, optiker, augenoptiker, brille, kontaktlinsen, eyeglasses,
+      sehtest`,
   },
   ent: {
     en: 'ENT medicine',

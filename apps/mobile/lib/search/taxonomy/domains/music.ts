@@ -22,7 +22,7 @@ export const MUSIC: Domain = {
     de: 'Gitarre',
     kind: 'object',
     isLocal: true,
-    terms: 'guitarist, bass guitar, ukulele, gitarrist, banjo, e bass',
+    terms: 'guitarist, bass guitar, ukulele, gitarrist, banjo, e bass, fender, gibson, stratocaster, mandolin',
   },
   violin: {
     en: 'violin',

@@ -82,12 +82,14 @@ export const PETS: Domain = {
     en: 'animal physiotherapy',
     de: 'Tierphysiotherapie',
     isLocal: true,
-    terms: 'dog physio, canine physiotherapy, hundephysio, horse physio, pferdeosteopath',
+    terms: `dog physio, canine physiotherapy, hundephysio, horse physio, pferdeosteopath, physiotherapy horses,
+      physiotherapy dogs, equine physiotherapy, physio horses, physio dogs, tierphysiotherapeut, osteopath horses`,
   },
   dogBreeding: {
     en: 'dog breeding',
     de: 'Hundezucht',
-    terms: 'dog breeder, breeds dogs, breeds labradors, breeds retrievers, hundezüchter, litter puppies, buy puppy',
+    terms: `dog breeder, breeds dogs, breeds labradors, breeds retrievers, hundezüchter, litter puppies, buy puppy,
+      züchtet hunde, breeds collies, breeds terriers, breeds poodles, breeds spaniels`,
   },
   animalRescue: {
     en: 'animal rescue',
@@ -107,7 +109,7 @@ export const PETS: Domain = {
     kind: 'object',
     isLocal: true,
     terms: `riding lessons, reitunterricht, ride horses, dressage, show jumping, reitlehrer, reitschule, reitstunden,
-      dressur, reitbeteiligung, riding instructor, riding teacher, saddle, learn ride`,
+      dressur, reitbeteiligung, riding instructor, riding teacher, saddle, learn ride, sattel, sättel`,
     weakTerms: 'horse, pferd, pony, ride',
   },
   horseBoarding: {

@@ -81,7 +81,7 @@ export const PROPERTY: Domain = {
     isLocal: true,
     parent: 'commercialSpace',
     terms: `shop space, storefront, shopfront, pop up, shop unit, retail unit, empty shop, ladenfläche, ladenlokal,
-      ladengeschäft, laden mieten, laden vermieten`,
+      ladengeschäft, laden mieten, laden vermieten, vacant shop, einzelhandelsfläche`,
   },
   commercialKitchen: {
     en: 'commercial kitchens',
@@ -136,9 +136,10 @@ export const PROPERTY: Domain = {
     en: 'property management',
     de: 'Hausverwaltung',
     isLocal: true,
-    terms: `property manager, facility management, hausverwalter, immobilienverwaltung, manage rentals,
-      manages flats, manages apartments, manage properties, letting agent, verwaltet wohnungen, mietshaus verwalten,
-      weg verwaltung, mietverwaltung, manages buildings, verwaltet häuser, verwaltet immobilien`,
+    terms: `property manager, facility management, hausverwalter, immobilienverwaltung, manage rentals, manages flats,
+      manages apartments, manage properties, letting agent, verwaltet wohnungen, mietshaus verwalten, weg verwaltung,
+      mietverwaltung, manages buildings, verwaltet häuser, verwaltet immobilien, verwaltet mietshäuser,
+      rental management`,
     problemTerms: 'dealing tenants, tenants',
   },
   holidayHome: {

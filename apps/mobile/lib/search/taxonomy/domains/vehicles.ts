@@ -46,7 +46,7 @@ export const VEHICLES: Domain = {
     en: 'motorcycles',
     de: 'Motorräder',
     kind: 'object',
-    terms: 'motorbike, motorcycle, motorrad, vespa, scooter, moped, harley, ducati, motorroller',
+    terms: 'motorbike, motorcycle, motorrad, vespa, scooter, moped, harley, ducati, motorroller, lambretta',
   },
   bikeRepair: {
     en: 'bike repair',

@@ -1,0 +1,117 @@
+import { findMainConcept, type Meaning } from '../analysis/meaning';
+import { WEIGHT } from '../analysis/weights';
+import type { Indexes } from '../contactRecords';
+import type { IndexedNeed } from '../matching/needIndex';
+import { MATCH_THRESHOLD } from '../matching/scoring';
+import { isJobConcept } from '../taxonomy/concepts';
+import type { Concept } from '../taxonomy/types';
+import { inferConcepts } from './inference';
+import type { Question } from './question';
+
+/** `reading` is the interpretation of the question that `need` matched. */
+export type ConceptMatch = { score: number; need: IndexedNeed; reading: Meaning };
+
+type Reading = { meaning: Meaning; maxContactCount: number; scaleScore(needScore: number): number };
+
+const MIN_CONCEPT_SCORE = 0.35;
+const MAX_CONTACT_COUNT = { question: 60, searchTerm: 30, inferred: 8 };
+const SEARCH_TERM_WEIGHT = 0.9;
+/** A role counts less once the contact's offers say what exactly they do. */
+const SUPERSEDED_ROLE_WEIGHT = 0.9;
+/** The evidence from which an inferred concept gives answers. A request has to point to it with two words. */
+const MIN_EVIDENCE = { problem: 0.6, request: 1, recollection: Infinity };
+/** An inferred concept with a smaller share of the strongest one's evidence gives candidates only. */
+const MIN_EVIDENCE_SHARE = 0.55;
+/** Below the score of a concept that the question names. */
+const MAX_INFERRED_SCORE = 0.92;
+const MIN_NEAREST_SCORE = 0.42;
+const MAX_NEAREST_COUNT = 3;
+
+function createConceptMeaning(concept: Concept, { serviceTypes, languages, cities, countries }: Meaning): Meaning {
+  return {
+    concepts: [{ concept, weight: WEIGHT.primary, stems: [], qualifier: undefined }],
+    // "app" or "course" in a described problem does not say how a job is done, but "broken" says what a thing needs.
+    serviceTypes: isJobConcept(concept) ? [] : serviceTypes,
+    languages,
+    cities,
+    countries,
+    subjectStems: [],
+    unknownStems: [],
+  };
+}
+
+/** A request for a job by its name has one reading, and nobody may be the right answer. */
+function namesJob({ form, meaning }: Question): boolean {
+  const main = findMainConcept(meaning);
+  if (form === 'problem' || main?.weight !== WEIGHT.primary) return false;
+  return isJobConcept(main.concept) || meaning.serviceTypes.length > 0;
+}
+
+function listInferredReadings(question: Question): Reading[] {
+  const { meaning, form, words, termWords } = question;
+  const inferred = inferConcepts([...words, ...termWords]);
+  const maxEvidence = inferred[0]?.evidence ?? 1;
+  const minEvidence = namesJob(question) ? Infinity : Math.max(MIN_EVIDENCE[form], maxEvidence * MIN_EVIDENCE_SHARE);
+  // A concept that the question names keeps its qualifier and service type.
+  const named = meaning.concepts.filter(({ weight }) => weight === WEIGHT.primary).map(({ concept }) => concept);
+  return inferred
+    .filter(({ concept }) => !named.includes(concept))
+    .map(({ concept, evidence }) => ({
+      meaning: createConceptMeaning(concept, meaning),
+      maxContactCount: MAX_CONTACT_COUNT.inferred,
+      scaleScore(needScore) {
+        const share = (needScore * evidence) / maxEvidence;
+        const isAnswer = evidence >= minEvidence && needScore >= MATCH_THRESHOLD;
+        if (isAnswer) return MATCH_THRESHOLD + (MAX_INFERRED_SCORE - MATCH_THRESHOLD) * share;
+        return MATCH_THRESHOLD * MAX_INFERRED_SCORE * share;
+      },
+    }));
+}
+
+function listReadings(question: Question): Reading[] {
+  return [
+    { meaning: question.meaning, maxContactCount: MAX_CONTACT_COUNT.question, scaleScore: (score) => score },
+    ...question.termMeanings.map((meaning) => ({
+      meaning,
+      maxContactCount: MAX_CONTACT_COUNT.searchTerm,
+      scaleScore: (score: number) => score * SEARCH_TERM_WEIGHT,
+    })),
+    ...listInferredReadings(question),
+  ];
+}
+
+/** When nothing solves a described problem, the nearest few offers are the answer: a related trade, a shared word. */
+function promoteNearestMatches(matches: readonly ConceptMatch[]): void {
+  if (matches.some(({ score }) => score >= MATCH_THRESHOLD)) return;
+  const nearest = matches.filter(({ score }) => score >= MIN_NEAREST_SCORE);
+  for (const match of nearest.sort((first, second) => second.score - first.score).slice(0, MAX_NEAREST_COUNT)) {
+    match.score = MATCH_THRESHOLD;
+  }
+}
+
+/** The need of each contact that best serves any reading of the question, by contact id. */
+export function matchConcepts(
+  { needIndex, records }: Indexes,
+  question: Question,
+  isEligible: (contactId: string) => boolean,
+): Map<string, ConceptMatch> {
+  const matches = new Map<string, ConceptMatch>();
+  for (const { meaning, maxContactCount, scaleScore } of listReadings(question)) {
+    const found = needIndex.findMatches({
+      meaning,
+      kind: question.needKind,
+      minScore: MIN_CONCEPT_SCORE,
+      maxContactCount,
+      isEligible: ({ contactId }) => isEligible(contactId),
+    });
+    for (const { need, score: needScore } of found) {
+      const { contactId } = need;
+      const isSuperseded =
+        need.needId === null && records.get(contactId)?.documents.some(({ field }) => field === 'offer');
+      const score = scaleScore(needScore * (isSuperseded ? SUPERSEDED_ROLE_WEIGHT : 1));
+      if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { score, need, reading: meaning });
+    }
+  }
+  if (question.form === 'problem') promoteNearestMatches([...matches.values()]);
+  return matches;
+}

@@ -1,0 +1,35 @@
+import type { Cues } from '../types';
+
+export const LEISURE_CUES: Cues = {
+  catering: 'eat hungry meal menu people party reception celebration guests vegetarian satt feier',
+  cakes: 'birthday dessert sweet tiers geburtstag nachtisch',
+  venue: 'place room space party wedding people celebration reception ort raum platz feier',
+  wedding: 'married marry wedding proposed planning overwhelmed hochzeit antrag',
+  dj: 'dance dancing party playlist tunes tanzen stimmung',
+  music: 'live play reception ceremony party wedding entertainment',
+  florist: 'roses wreaths centrepieces arrangement kranz kränze rosen strauß',
+  childrenEntertainment: 'kids children birthday party entertain bespaßen',
+  magician: 'entertain entertainment tricks guests party unterhalten',
+  moderation: 'host stage panel evening gala bühne',
+  travel: 'holiday route weeks visit abroad flights plan reise',
+  dogSitting: 'away holiday travel trip weekend alone walk puppy along abroad verreisen urlaub allein mitnehmen',
+  catSitting: 'away holiday travel trip weekend feed alone verreisen urlaub füttern',
+  dogTraining: `dog terrier labrador shepherd collie beagle postman visitors snaps bite pulls berserk crazy listen
+    lead howls chases sofa zieht schnappt besuch postbote jault`,
+  petGrooming: 'fur coat claws shaggy dog poodle fell krallen',
+  veterinarian: `dog cat puppy kitten parrot pet animal sick ill eating swallowed throwing paw scratching fur blood
+    hund katze kater krank pfote erbricht`,
+  foodSafety: 'inspector inspection kitchen food allergens kontrolle',
+  foodDevelopment: 'recipe spoils mouldy longer taste rezept',
+  cookingClasses: 'cook kitchen burn takeaway recipes kochen',
+  wine: 'bottles cellar red white pairing flaschen',
+  cocktails: 'drinks bar party mix getränke',
+  celebrant: 'ceremony church marry vows secular zeremonie',
+  dancing: 'wedding feet steps left schritte',
+  eventRentals: 'rain garden party chairs tables outdoor',
+  cityTours: 'visitors show sights town guests zeigen',
+  horseBoarding: 'horse pony box field pferd',
+  farrier: 'horse hoof shoe pferd',
+  equineVet: 'horse pony mare sick pferd stute',
+  mountaineering: 'climb peak mountain alps summit berg',
+};
