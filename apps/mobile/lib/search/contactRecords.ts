@@ -1,7 +1,7 @@
 import type { Contact, Need, Note } from '@/lib/api/types';
 
-import { analyzeText, findMainConcept, type Meaning } from './analysis/meaning';
-import { analyzeNeed, inheritRole } from './analysis/needs';
+import { analyzeLabel, findMainConcept, type Meaning } from './analysis/meaning';
+import { analyzeNeed, inferSubject, inheritRole } from './analysis/needs';
 import { analyzeWords, type Word } from './analysis/words';
 import { compactArray, getOrCreate } from './collections';
 import type { IndexedNeed, NeedIndex } from './matching/needIndex';
@@ -18,8 +18,7 @@ export type ContactRecord = { contact: Contact; phoneDigits: string; documents: 
 
 export type Indexes = { records: Map<string, ContactRecord>; wordIndex: WordIndex; needIndex: NeedIndex };
 
-function createDocument(source: Source, field: Field, text: string, need?: IndexedNeed): Document {
-  const words = analyzeWords(text);
+function createDocument(source: Source, field: Field, words: readonly Word[], need?: IndexedNeed): Document {
   const indexedWords = isProperNameField(field) ? words : words.filter((word) => !word.functionClass);
   return { source, field, words: compactArray(indexedWords), need };
 }
@@ -32,7 +31,7 @@ function locateOffer(offer: Meaning, { homeCity }: Contact): Meaning {
 }
 
 function analyzeRole(contact: Contact): IndexedNeed | undefined {
-  const meaning = contact.role === null ? undefined : analyzeText(contact.role, 'offer');
+  const meaning = contact.role === null ? undefined : analyzeLabel(contact.role);
   if (!meaning || !findMainConcept(meaning)) return undefined;
   return { needId: null, contactId: contact.id, kind: 'offer', meaning: locateOffer(meaning, contact) };
 }
@@ -40,19 +39,21 @@ function analyzeRole(contact: Contact): IndexedNeed | undefined {
 function createContactDocuments(contact: Contact): Document[] {
   const { name, role, company, emails, homeCity, familyLocation } = contact;
   return [
-    createDocument(contact, 'name', name),
-    createDocument(contact, 'profile', [role, company, ...emails].join(' '), analyzeRole(contact)),
-    createDocument(contact, 'homeCity', homeCity ?? ''),
-    createDocument(contact, 'familyLocation', familyLocation ?? ''),
+    createDocument(contact, 'name', analyzeWords(name)),
+    createDocument(contact, 'profile', analyzeWords([role, company, ...emails].join(' ')), analyzeRole(contact)),
+    createDocument(contact, 'homeCity', analyzeWords(homeCity ?? '')),
+    createDocument(contact, 'familyLocation', analyzeWords(familyLocation ?? '')),
   ].filter(({ words }) => words.length > 0);
 }
 
 function createNeedDocuments(need: Need, contact: Contact, role: Meaning | undefined): Document[] {
-  if (!need.active) return need.kind === 'seek' ? [createDocument(need, 'resolvedSeek', need.sentence)] : [];
-  let meaning = analyzeNeed(need);
-  if (need.kind === 'offer') meaning = locateOffer(role ? inheritRole(meaning, role) : meaning, contact);
+  const words = analyzeWords(need.sentence);
+  if (!need.active) return need.kind === 'seek' ? [createDocument(need, 'resolvedSeek', words)] : [];
+  let meaning = analyzeNeed(need, words);
+  if (need.kind === 'offer')
+    meaning = locateOffer(inferSubject(role ? inheritRole(meaning, role) : meaning, words), contact);
   const indexedNeed = { needId: need.id, contactId: contact.id, kind: need.kind, meaning };
-  return [createDocument(need, need.kind, `${need.sentence} ${need.topic}`, indexedNeed)];
+  return [createDocument(need, need.kind, words.concat(analyzeWords(need.topic)), indexedNeed)];
 }
 
 /** Analyzes a contact, reusing the documents of `previous` whose source is the same object. */
@@ -69,7 +70,7 @@ export function createContactRecord(entry: ContactEntry, previous: ContactRecord
     needs.flatMap(
       (need) => (canReuseNeeds ? reusable.get(need) : undefined) ?? createNeedDocuments(need, contact, role),
     ),
-    notes.flatMap((note) => reusable.get(note) ?? createDocument(note, 'note', note.text)),
+    notes.flatMap((note) => reusable.get(note) ?? createDocument(note, 'note', analyzeWords(note.text))),
   );
   return { contact, documents, phoneDigits: contact.phones.map(extractPhoneDigits).join(' ') };
 }

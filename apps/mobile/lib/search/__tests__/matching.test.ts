@@ -17,6 +17,8 @@ it.each([
   ['a subject after its purpose', 'braucht für ihren Podcast einen Komponisten', 'composes jingles'],
   ['a language to learn', 'will Spanisch lernen', 'teaches Spanish'],
   ['a subject outside the taxonomy', 'wants a kintsugi course', 'teaches kintsugi'],
+  ['the speciality that the background points to', 'needs a lawyer because an employee is suing', 'employment lawyer'],
+  ['an offer that names two symptoms', 'needs an exterminator', 'deals with wasps and moths'],
 ])('matches %s', (_, seek, offer) => {
   expect(findMatches(seek, offer)).toHaveLength(1);
 });
@@ -32,6 +34,12 @@ it.each([
   ['another city for a local service', 'needs a flat in Munich', 'rents out a flat in Köln'],
   ['another country', 'wants a holiday house in Denmark', 'rents out a holiday house in Spain'],
   ['generic words alone', 'needs help with a small project', 'helps with small projects'],
+  ['a speciality that the background excludes', 'needs a lawyer because an employee is suing', 'patent attorney'],
+  ["the seeker's own business", 'wants more visibility for her law firm', 'lawyer'],
+  ['the field of a sought job', 'is looking for a marketing job', 'marketing consultant'],
+  ['a symptom of two unrelated concepts', 'is struggling since her husband died', 'undertaker'],
+  ['a teacher for a defective object', 'has a guitar with a cracked neck', 'gives guitar lessons'],
+  ['a service that the seek of an object does not ask for', 'would love a boat', 'stores boats over winter'],
 ])('does not match %s', (_, seek, offer) => {
   expect(findMatches(seek, offer)).toEqual([]);
 });

@@ -7,6 +7,8 @@ const ENTRIES = [
   { name: 'Omar Haddad', homeCity: 'Berlin', familyLocation: 'Lagos', offers: ['graphic designer'] },
   { name: 'Ida Brandt', homeCity: 'München', role: 'UX-Designerin', note: 'wore a yellow bow tie on the night train' },
   { name: 'Mateo Quiroga', homeCity: 'Görlitz', company: 'Parcelnest', offers: ['Physiotherapeut'] },
+  { name: 'Jan Behrens', offers: ['Dachdecker'], note: 'mit rotem Vollbart, hat einen Dackel' },
+  { name: 'Ute Lorenz', offers: ['moves companies to Microsoft 365'] },
   { name: 'Edda Pryce', offers: ['tunes pianos'], seeks: ['needs a dentist'] },
 ].map(buildEntry);
 
@@ -33,6 +35,11 @@ it.each([
   ['a misspelled company', 'Who works at Parselnest?', 'Mateo Quiroga'],
   ['a misspelled profession', 'Who is a fysiotherapist?', 'Mateo Quiroga'],
   ['a remembered detail', 'The woman with the yellow bow tie', 'Ida Brandt'],
+  ['a remembered detail in the other language', 'The man with the beard', 'Jan Behrens'],
+  ['the general word for a remembered detail', 'The one with the dog', 'Jan Behrens'],
+  ['symptoms in everyday words', 'A stain spreads in the bedroom whenever it pours', 'Jan Behrens'],
+  ['a problem that mentions another city', 'Our flat in Berlin has a stain since the storm', 'Jan Behrens'],
+  ['the second job that an offer names', 'Who does IT support?', 'Ute Lorenz'],
 ])('answers a question by %s', (_, question, name) => {
   expect(findAnswers(question)).toEqual([name]);
 });
@@ -44,8 +51,18 @@ it.each([
   ['the provider lives outside an unlisted town', 'Is there a tax advisor in Pirmasens?'],
   ['nobody lives in the city', 'Who do I know in Singapore?'],
   ['a description shares only one word', 'The astronaut I met on the yellow submarine'],
+  ['a requested job only shares its cues with an offer', 'Do I know a plumber?'],
+  ['a description names another special case', 'The one with the poodle'],
 ])('answers with nobody when %s', (_, question) => {
   expect(findAnswers(question)).toEqual([]);
+});
+
+it('answers a question from an offer that only has the cues of a concept', () => {
+  const index = buildIndex([buildEntry({ name: 'Ute Lorenz', offers: ['keeps the accused out of prison'] })]);
+
+  const [candidate] = index.retrieveCandidates({ question: 'criminal lawyer', searchTerms: [], needKind: 'offer' });
+
+  expect(candidate?.score).toBeGreaterThanOrEqual(0.5);
 });
 
 it('answers who is looking for something with the seekers only', () => {

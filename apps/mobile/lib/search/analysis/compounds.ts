@@ -6,6 +6,8 @@ const MIN_HEAD_LENGTH = 4;
 /** A shorter part next to an unknown one is too often a coincidence of letters. */
 const MIN_SOLE_KNOWN_PART_LENGTH = 6;
 const LINKING_ELEMENTS = ['', 's', 'n', 'en', 'es', 'e', 'er'];
+/** "investigated" is an English derivation, and no compound of "invest". */
+const ENGLISH_SUFFIX = /(?:ed|[ai]ble|ing|ly|ous|ity|ial|tors?)$/;
 
 function isKnownHead(lexicon: Lexicon, key: string): boolean {
   if (lexicon.particles.has(key)) return false;
@@ -43,7 +45,11 @@ export function splitCompound(lexicon: Lexicon, key: string): string[] {
       if (canStandAlone && !withKnownHead && isKnownHead(lexicon, head)) withKnownHead = [key.slice(0, index), head];
     } else if (isKnownHead(lexicon, head)) {
       return [modifier, head];
-    } else if (modifier.length >= MIN_SOLE_KNOWN_PART_LENGTH && head.length > MIN_HEAD_LENGTH) {
+    } else if (
+      modifier.length >= MIN_SOLE_KNOWN_PART_LENGTH &&
+      head.length > MIN_HEAD_LENGTH &&
+      !ENGLISH_SUFFIX.test(head)
+    ) {
       withKnownModifier = [modifier, head];
     }
   }

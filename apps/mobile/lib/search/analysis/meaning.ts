@@ -1,6 +1,6 @@
 import type { NeedKind } from '@/lib/api/types';
 
-import { compactArray, removeDuplicates } from '../collections';
+import { compactArray, getOrCreate, removeDuplicates } from '../collections';
 import { getConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
@@ -8,6 +8,7 @@ import type { ServiceType } from '../wordLists/serviceTypes';
 import { isOwnTrade } from './context';
 import { findMentions, type Mention } from './mentions';
 import { listServiceTypes } from './services';
+import { narrowToSpeciality } from './specialities';
 import { createTokens, type Token } from './tokens';
 import { WEIGHT, weighConcepts, type WeightedConcept } from './weights';
 import { analyzeWords, type Word } from './words';
@@ -28,6 +29,8 @@ export type Meaning = {
 
 /** A sentence states its subject within its first words. The limit bounds the work and the memory per need. */
 const MAX_WORD_COUNT = 120;
+const MAX_CACHE_SIZE = 5_000;
+const meaningsByLabel = new Map<string, Meaning>();
 
 function listNames(tokens: readonly Token[], nameType: Word['nameType']): readonly string[] {
   return listStems(tokens.filter(({ word }) => word.nameType === nameType));
@@ -58,17 +61,21 @@ function isCredibleInOffer({ term, start }: Mention, _index: number, mentions: r
   return mentions.some((other) => other.term.concept === term.concept && other.start !== start);
 }
 
+function findSeekMentions(tokens: readonly Token[]): Mention[] {
+  return findMentions(tokens)
+    .filter((mention) => !isOwnTrade(mention, tokens))
+    .map((mention, _, mentions) => narrowToSpeciality(mention, mentions, tokens));
+}
+
 export function analyzeMeaning(words: readonly Word[], kind: NeedKind): Meaning {
   const tokens = createTokens(words.slice(0, MAX_WORD_COUNT), kind);
-  const termMentions = findMentions(tokens).filter(
-    kind === 'seek' ? (mention) => !isOwnTrade(mention, tokens) : isCredibleInOffer,
-  );
+  const termMentions = kind === 'seek' ? findSeekMentions(tokens) : findMentions(tokens).filter(isCredibleInOffer);
   const mentions = findLanguageLessons(tokens, termMentions).concat(termMentions);
   const knownTokens = new Set(
     mentions.flatMap((mention) => (mention.term.strength === 'strong' ? mention.tokens : [])),
   );
   const subjectTokens = tokens.filter(({ word, attachment }) => word.isSubject && attachment === undefined);
-  const concepts = weighConcepts(mentions, tokens);
+  const concepts = weighConcepts(mentions, tokens, kind);
   return {
     concepts: compactArray(concepts),
     serviceTypes: compactArray(listServiceTypes(tokens, concepts, kind)),
@@ -82,6 +89,12 @@ export function analyzeMeaning(words: readonly Word[], kind: NeedKind): Meaning 
 
 export function analyzeText(text: string, kind: NeedKind): Meaning {
   return analyzeMeaning(analyzeWords(text), kind);
+}
+
+/** Analyzes a role or a topic. Many contacts share these, so their meanings are cached. */
+export function analyzeLabel(label: string): Meaning {
+  if (meaningsByLabel.size >= MAX_CACHE_SIZE) meaningsByLabel.clear();
+  return getOrCreate(meaningsByLabel, label, () => analyzeText(label, 'offer'));
 }
 
 export function findMainConcept({ concepts: [main] }: Meaning): WeightedConcept | undefined {

@@ -1,4 +1,3 @@
-import { getLexicon } from '../taxonomy/lexicon';
 import type { Term } from '../taxonomy/types';
 import { compareWordForms } from './stemming';
 import { namesAudience, type Token } from './tokens';
@@ -10,7 +9,7 @@ const MAX_PAIR_DISTANCE = 3;
 const NO_TERMS: readonly Term[] = [];
 
 function findPhraseTerms(first: Token, second: Token | undefined): readonly Term[] {
-  return (second && getLexicon().phraseTerms.get(`${first.word.stem} ${second.word.stem}`)) ?? NO_TERMS;
+  return (second && first.word.phraseTerms?.get(second.word.stem)) ?? NO_TERMS;
 }
 
 function findPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
@@ -69,6 +68,7 @@ function findLoosePairs(tokens: readonly Token[], first: Token, start: number): 
 }
 
 function findLongestPhrases(tokens: readonly Token[], first: Token, start: number): Mention[] {
+  if (findPhraseTerms(first, tokens[start + 1]).length === 0) return [];
   const phrases = findPhrases(tokens, first, start);
   return phrases.filter((phrase) => phrases.every((other) => other.end <= phrase.end));
 }

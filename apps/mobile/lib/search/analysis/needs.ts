@@ -3,8 +3,12 @@ import type { Need } from '@/lib/api/types';
 import { compactArray } from '../collections';
 import { isJobConcept } from '../taxonomy/concepts';
 import { describeMeaning } from './description';
-import { analyzeText, findMainConcept, type Meaning } from './meaning';
+import { inferConcepts } from './inference';
+import { analyzeLabel, analyzeMeaning, findMainConcept, type Meaning } from './meaning';
 import { WEIGHT, type WeightedConcept } from './weights';
+import { analyzeWords, type Word } from './words';
+
+const MIN_INFERENCE_EVIDENCE = 0.85;
 
 function isSpecialityOf(entry: WeightedConcept, other: WeightedConcept): boolean {
   return entry.weight > WEIGHT.context && entry.concept.ancestors.includes(other.concept);
@@ -53,11 +57,15 @@ function mergeTopic(sentence: Meaning, topic: Meaning): Meaning {
   };
 }
 
-export function analyzeNeed({ sentence, topic, kind }: Pick<Need, 'sentence' | 'topic' | 'kind'>): Meaning {
-  const meaning = analyzeText(sentence, kind);
+/** @param words The words of `sentence`, for a caller that has them already. */
+export function analyzeNeed(
+  { sentence, topic, kind }: Pick<Need, 'sentence' | 'topic' | 'kind'>,
+  words = analyzeWords(sentence),
+): Meaning {
+  const meaning = analyzeMeaning(words, kind);
   // A topic that was derived from the sentence adds nothing, and would turn a guess into a certainty.
   const isDerived = topic === describeMeaning(sentence, meaning, 'en');
-  return isDerived ? meaning : mergeTopic(meaning, analyzeText(topic, 'offer'));
+  return isDerived ? meaning : mergeTopic(meaning, analyzeLabel(topic));
 }
 
 /** How much of an offer's subject the contact's role supplies, or 0 if the offer has a clear subject of its own. */
@@ -78,4 +86,14 @@ export function inheritRole(offer: Meaning, role: Meaning): Meaning {
   const others = offer.concepts.filter((entry) => entry !== ownEntry && !isSpecialityOf(roleEntry, entry));
   const concepts = [{ ...(ownEntry ?? roleEntry), weight }, ...others];
   return { ...offer, concepts: concepts.sort((first, second) => second.weight - first.weight) };
+}
+
+/** An offer without a known subject gets the concept that its words point to, for questions but not for intros. */
+export function inferSubject(offer: Meaning, words: readonly Word[]): Meaning {
+  if (findMainConcept(offer)) return offer;
+  const [best] = inferConcepts(words);
+  if (!best || best.evidence < MIN_INFERENCE_EVIDENCE) return offer;
+  const others = offer.concepts.filter(({ concept }) => concept !== best.concept);
+  const inferred = { concept: best.concept, weight: WEIGHT.inferred, stems: offer.subjectStems, qualifier: undefined };
+  return { ...offer, concepts: [inferred, ...others] };
 }

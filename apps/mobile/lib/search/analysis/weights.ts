@@ -1,3 +1,5 @@
+import type { NeedKind } from '@/lib/api/types';
+
 import { getOrCreate } from '../collections';
 import type { Concept } from '../taxonomy/types';
 import { isAudience, isBackground, isContextOf, isJob, isSpecialityOf, isStrong, isVerb } from './context';
@@ -14,7 +16,7 @@ export type WeightedConcept = {
   qualifier: string | undefined;
 };
 
-export const WEIGHT = { primary: 1, problem: 0.9, weak: 0.82, secondary: 0.65, context: 0.5 };
+export const WEIGHT = { primary: 1, problem: 0.9, weak: 0.82, inferred: 0.69, secondary: 0.65, context: 0.5 };
 const EVIDENCE = { strong: 1, problem: 0.6, weak: 0.4 };
 const PHRASE_EVIDENCE = 0.4;
 /** Comparing mentions pairwise is quadratic, and a sentence states its subject long before this many. */
@@ -44,6 +46,13 @@ function overrulesHint(primary: Mention, hint: Mention, evidence: number): boole
   return evidence < (token?.isRequested ? EVIDENCE.strong : EVIDENCE.problem);
 }
 
+/** On its own, "died" asks neither for an undertaker nor for a lawyer. */
+function isAmbiguousSymptom(hint: Mention, hints: readonly Mention[], evidence: number): boolean {
+  const isRival = ({ term, start }: Mention): boolean =>
+    start === hint.start && term.strength === 'problem' && !term.concept.relations.has(hint.term.concept);
+  return evidence === EVIDENCE.problem && hints.some(isRival);
+}
+
 /** An ambiguous word or a symptom counts only for the concept with the most evidence. */
 function weighHint(
   hint: Mention,
@@ -54,12 +63,17 @@ function weighHint(
   const evidence = sumEvidence(hint.term.concept, hints);
   const hasStrongerRival = hints.some(({ term }) => sumEvidence(term.concept, hints) > evidence);
   if (hasStrongerRival || primaries.some((primary) => overrulesHint(primary, hint, evidence))) return WEIGHT.context;
+  if (isAmbiguousSymptom(hint, hints, evidence)) return WEIGHT.secondary;
   if (evidence > EVIDENCE.weak) return WEIGHT.problem;
   return isIncidental(hint, hints, tokens) ? WEIGHT.context : WEIGHT.weak;
 }
 
 /** Weighs each concept of a sentence by how likely it is the subject, heaviest first. */
-export function weighConcepts(allMentions: readonly Mention[], tokens: readonly Token[]): WeightedConcept[] {
+export function weighConcepts(
+  allMentions: readonly Mention[],
+  tokens: readonly Token[],
+  kind: NeedKind,
+): WeightedConcept[] {
   const mentions = allMentions.slice(0, MAX_MENTION_COUNT);
   const primaries = mentions.filter(
     (mention) =>
@@ -71,7 +85,9 @@ export function weighConcepts(allMentions: readonly Mention[], tokens: readonly 
   const hints = mentions.filter((mention) => !isStrong(mention));
   const weighMention = (mention: Mention): number => {
     if (primaries.some((primary) => primary === mention || isSpecialityOf(mention, primary))) return WEIGHT.primary;
-    return isStrong(mention) ? WEIGHT.context : weighHint(mention, hints, primaries, tokens);
+    if (!isStrong(mention)) return weighHint(mention, hints, primaries, tokens);
+    // Whoever "moves companies to Microsoft 365" answers a question about IT support.
+    return kind === 'offer' && isJob(mention) && !isAudience(mention) ? WEIGHT.inferred : WEIGHT.context;
   };
   const weighted = mentions.map((mention) => ({ mention, weight: weighMention(mention) }));
 

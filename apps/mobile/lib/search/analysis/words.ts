@@ -21,6 +21,8 @@ export type Word = {
   nameType: 'city' | 'country' | 'language' | undefined;
   serviceType: ServiceType | undefined;
   terms: readonly Term[];
+  /** The terms of several words that begin with this one, by the stem of their second word. */
+  phraseTerms: ReadonlyMap<string, readonly Term[]> | undefined;
   /** The parts of a compound that is no taxonomy word itself. */
   parts: readonly Word[];
 };
@@ -116,6 +118,7 @@ function createWord(key: string): Word {
     nameType: name?.type,
     serviceType: serviceType ?? findHeadServiceType(lexicon, key, terms),
     terms: compactArray(terms),
+    phraseTerms: lexicon.phraseTerms.get(stem),
     parts: compactArray(isKnown ? [] : splitCompound(lexicon, key).map(analyzeWord).flatMap(listParts)),
   };
 }

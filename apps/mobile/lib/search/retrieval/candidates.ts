@@ -5,7 +5,6 @@ import { analyzeWord, type Word } from '../analysis/words';
 import { removeDuplicates } from '../collections';
 import type { ContactRecord, Indexes } from '../contactRecords';
 import { findBestConceptPair } from '../matching/scoring';
-import { listSynonyms } from './coverage';
 import { parseQuestion, type Question, type RetrievalRequest } from './question';
 import { rankContacts, type RankedContact } from './ranking';
 
@@ -34,11 +33,10 @@ function countStems(words: readonly Word[], stems: ReadonlySet<string>): number 
   return new Set(words.filter((word) => hasStem(word, stems)).map(({ stem }) => stem)).size;
 }
 
-function listQuestionStems({ words, termWords, place, form }: Question): string[] {
+function listQuestionStems({ words, termWords, place, synonyms }: Question): string[] {
   const subjectWords = [...words, ...termWords].filter((word) => word.isSubject);
   const searchedWords = subjectWords.length > 0 || place ? subjectWords : words;
-  const synonyms = form === 'recollection' ? searchedWords.flatMap(listSynonyms) : [];
-  return [...searchedWords, ...synonyms, ...(place ? [place] : [])].map(({ stem }) => stem);
+  return [...searchedWords, ...[...synonyms.values()].flat(), ...(place ? [place] : [])].map(({ stem }) => stem);
 }
 
 function listConceptStems({ match }: RankedContact): readonly string[] {

@@ -1,11 +1,10 @@
+import { inferConcepts } from '../analysis/inference';
 import { findMainConcept, type Meaning } from '../analysis/meaning';
 import { WEIGHT } from '../analysis/weights';
 import type { Indexes } from '../contactRecords';
 import type { IndexedNeed } from '../matching/needIndex';
-import { MATCH_THRESHOLD } from '../matching/scoring';
 import { isJobConcept } from '../taxonomy/concepts';
 import type { Concept } from '../taxonomy/types';
-import { inferConcepts } from './inference';
 import type { Question } from './question';
 
 /** `reading` is the interpretation of the question that `need` matched. */
@@ -13,6 +12,8 @@ export type ConceptMatch = { score: number; need: IndexedNeed; reading: Meaning 
 
 type Reading = { meaning: Meaning; maxContactCount: number; scaleScore(needScore: number): number };
 
+/** Just below the threshold of an intro, so that an offer with an inferred concept answers a question. */
+export const MIN_ANSWER_SCORE = WEIGHT.inferred;
 const MIN_CONCEPT_SCORE = 0.35;
 const MAX_CONTACT_COUNT = { question: 60, searchTerm: 30, inferred: 8 };
 const SEARCH_TERM_WEIGHT = 0.9;
@@ -61,9 +62,9 @@ function listInferredReadings(question: Question): Reading[] {
       maxContactCount: MAX_CONTACT_COUNT.inferred,
       scaleScore(needScore) {
         const share = (needScore * evidence) / maxEvidence;
-        const isAnswer = evidence >= minEvidence && needScore >= MATCH_THRESHOLD;
-        if (isAnswer) return MATCH_THRESHOLD + (MAX_INFERRED_SCORE - MATCH_THRESHOLD) * share;
-        return MATCH_THRESHOLD * MAX_INFERRED_SCORE * share;
+        const isAnswer = evidence >= minEvidence && needScore >= MIN_ANSWER_SCORE;
+        if (isAnswer) return MIN_ANSWER_SCORE + (MAX_INFERRED_SCORE - MIN_ANSWER_SCORE) * share;
+        return MIN_ANSWER_SCORE * MAX_INFERRED_SCORE * share;
       },
     }));
 }
@@ -80,12 +81,19 @@ function listReadings(question: Question): Reading[] {
   ];
 }
 
+/** A situation, or a request in several words of which none names a concept: "Who can move food without it spoiling?" */
+function isOpenEnded({ form, meaning, words }: Question): boolean {
+  if (form !== 'request') return form === 'problem';
+  const isNamed = findMainConcept(meaning)?.weight === WEIGHT.primary || meaning.serviceTypes.length > 0;
+  return !isNamed && words.filter(({ isSubject }) => isSubject).length > 1;
+}
+
 /** When nothing solves a described problem, the nearest few offers are the answer: a related trade, a shared word. */
 function promoteNearestMatches(matches: readonly ConceptMatch[]): void {
-  if (matches.some(({ score }) => score >= MATCH_THRESHOLD)) return;
+  if (matches.some(({ score }) => score >= MIN_ANSWER_SCORE)) return;
   const nearest = matches.filter(({ score }) => score >= MIN_NEAREST_SCORE);
   for (const match of nearest.sort((first, second) => second.score - first.score).slice(0, MAX_NEAREST_COUNT)) {
-    match.score = MATCH_THRESHOLD;
+    match.score = MIN_ANSWER_SCORE;
   }
 }
 
@@ -112,6 +120,6 @@ export function matchConcepts(
       if (score > (matches.get(contactId)?.score ?? 0)) matches.set(contactId, { score, need, reading: meaning });
     }
   }
-  if (question.form === 'problem') promoteNearestMatches([...matches.values()]);
+  if (isOpenEnded(question)) promoteNearestMatches([...matches.values()]);
   return matches;
 }

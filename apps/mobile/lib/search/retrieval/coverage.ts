@@ -1,8 +1,8 @@
 import type { NeedKind } from '@/lib/api/types';
 
-import { analyzeWord, type Word } from '../analysis/words';
+import type { Word } from '../analysis/words';
 import type { Indexes } from '../contactRecords';
-import { getLexicon } from '../taxonomy/lexicon';
+import type { Synonyms } from './synonyms';
 import { countPostings, type Field, type WordIndex } from './wordIndex';
 
 const SEARCHED_FIELDS: Record<NeedKind, readonly Field[]> = {
@@ -14,7 +14,6 @@ const GENERIC_WORD_WEIGHT = 0.25;
 /** The weight of a word that no contact has. Low enough to forgive one paraphrase in a long description. */
 const ABSENT_WORD_WEIGHT = 0.65;
 const SYNONYM_SCORE = 0.9;
-const MAX_SYNONYM_COUNT = 6;
 /** Contacts are collected from the rarest words until there are this many. Commoner words only add to their scores. */
 const MAX_CONTACT_COUNT = 250;
 
@@ -29,7 +28,7 @@ type Coverage = {
 
 type CoverageOptions = {
   needKind: NeedKind;
-  usesSynonyms: boolean;
+  synonyms: Synonyms;
   /** Stems that count fully although they are generic: "look after" in "look after my cat". */
   termStems: readonly string[];
 };
@@ -57,21 +56,8 @@ function createWordTest(wordIndex: WordIndex, word: Word, needKind: NeedKind): (
   };
 }
 
-/** Other words for the same detail, from the synonym list and from the word's concept. */
-export function listSynonyms({ stem, terms }: Word): Word[] {
-  const conceptKeys = terms.flatMap(({ concept, strength }) => (strength === 'strong' ? concept.wordKeys : []));
-  return [...(getLexicon().synonyms.get(stem) ?? []), ...conceptKeys].map(analyzeWord);
-}
-
-/** The synonyms of `word` that some contact has, with one word per stem. */
-function findIndexedSynonyms(wordIndex: WordIndex, word: Word): Word[] {
-  const synonyms = new Map(listSynonyms(word).map((synonym) => [synonym.stem, synonym]));
-  synonyms.delete(word.stem);
-  return [...synonyms.values()].filter((synonym) => countPostings(wordIndex, synonym) > 0).slice(0, MAX_SYNONYM_COUNT);
-}
-
 function createLookup({ records, wordIndex }: Indexes, word: Word, options: CoverageOptions): WordLookup {
-  const synonyms = options.usesSynonyms ? findIndexedSynonyms(wordIndex, word) : [];
+  const synonyms = options.synonyms.get(word) ?? [];
   const count = countPostings(wordIndex, word) || synonyms.length;
   const idf = Math.log(2 + records.size / Math.max(1, count));
   const isServiceWord = word.serviceType !== undefined && word.serviceType !== 'companionship';

@@ -7,6 +7,7 @@ import { removeDuplicates } from '../collections';
 import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
 import { correctSpelling, isUnknown } from './spelling';
+import { findSynonyms, NO_SYNONYMS, type Synonyms } from './synonyms';
 import { countPostings, type Field, type WordIndex } from './wordIndex';
 
 export type RetrievalRequest = { question: string; searchTerms: readonly string[]; needKind: NeedKind };
@@ -27,10 +28,14 @@ export type Question = {
   /** The words to look up, without function words and `place`. */
   words: readonly Word[];
   termWords: readonly Word[];
+  /** Empty unless the question can be about a remembered detail. */
+  synonyms: Synonyms;
   /** Where the contact, or the contact's family, has to be. */
   place: Word | undefined;
   placeField: 'homeCity' | 'familyLocation';
   form: QuestionForm;
+  /** The question asks for a job to be done, or for who seeks one. */
+  isService: boolean;
 };
 
 const MAX_WORD_COUNT = 80;
@@ -38,8 +43,8 @@ const MAX_WORD_COUNT = 80;
 const MIN_PROBLEM_WORD_COUNT = 4;
 
 const DEFINITE_ARTICLES = ['the', 'der', 'die'];
-/** Attach a description to the noun before them: "the baker who…", "der Bäcker mit…". */
-const DESCRIPTION_LINKS = ['one', 'who', 'whose', 'with', 'from', 'i', 'mit', 'vom', 'aus', ','];
+/** Attach a description to the noun before them: "the baker who…", "der Bäcker mit…". "man" is a German function word. */
+const DESCRIPTION_LINKS = ['one', 'man', 'who', 'whose', 'with', 'from', 'i', 'mit', 'vom', 'aus', ','];
 const DIRECTION_WORDS = ['to', 'nach'];
 const CLOSING_PLACE = /\b(?:in|near) (\p{Lu}\p{Ll}+)\??$/u;
 
@@ -83,6 +88,18 @@ function classifyQuestion(words: readonly Word[], meaning: Meaning): QuestionFor
   return isSentence && !isRequested ? 'problem' : 'request';
 }
 
+/** False for a description of a person, and for "I'm in Lisbon next week, who could I have coffee with?". */
+function asksForService(meaning: Meaning, needKind: NeedKind, form: QuestionForm): boolean {
+  const main = findMainConcept(meaning);
+  if (needKind === 'seek') return true;
+  if (form === 'recollection' || main === undefined) return false;
+  // "Who plays the tuba?" can ask for a remembered detail.
+  return (
+    meaning.serviceTypes.some((type) => type !== 'companionship') ||
+    (main.weight === WEIGHT.primary && isJobConcept(main.concept))
+  );
+}
+
 /** Whoever ships a container "to Hamburg" need not live there. */
 function isDestination(place: Word, words: readonly Word[], meaning: Meaning): boolean {
   const main = findMainConcept(meaning);
@@ -99,14 +116,20 @@ export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, nee
   const namedPlace = form === 'recollection' ? undefined : findPlace(wordIndex, words, question);
   const place = namedPlace && !isDestination(namedPlace, words, meaning) ? namedPlace : undefined;
   const isAboutFamily = meaning.subjectStems.length <= 2 && words.some(({ key }) => familyWords.has(key));
+  const isService = asksForService(meaning, needKind, form);
+  const lookupWords = listLookupWords(wordIndex, words).filter(
+    (word) => word !== place && !recollectionWords.has(word.key),
+  );
   return {
     needKind,
     meaning,
     termMeanings: searchTerms.map((term) => ({ ...analyzeText(term, 'seek'), languages: meaning.languages })),
-    words: listLookupWords(wordIndex, words).filter((word) => word !== place && !recollectionWords.has(word.key)),
+    words: lookupWords,
+    synonyms: isService || form === 'problem' ? NO_SYNONYMS : findSynonyms(wordIndex, lookupWords, meaning),
     termWords: listLookupWords(wordIndex, searchTerms.flatMap(analyzeWords).slice(0, MAX_WORD_COUNT)),
     place,
     placeField: isAboutFamily ? 'familyLocation' : 'homeCity',
     form,
+    isService,
   };
 }

@@ -1,12 +1,10 @@
 import { findMainConcept } from '../analysis/meaning';
-import { WEIGHT } from '../analysis/weights';
 import type { Indexes } from '../contactRecords';
-import { MATCH_THRESHOLD } from '../matching/scoring';
-import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
-import { matchConcepts, type ConceptMatch } from './conceptMatches';
+import { matchConcepts, MIN_ANSWER_SCORE, type ConceptMatch } from './conceptMatches';
 import { createCoverage } from './coverage';
 import type { Question } from './question';
+import { NO_SYNONYMS } from './synonyms';
 
 export type RankedContact = { contactId: string; score: number; match: ConceptMatch | undefined };
 
@@ -36,32 +34,19 @@ function combineSignals(first: number, second: number): number {
   return floor + (stronger - floor) * (1 - SECOND_SIGNAL_SHARE * (1 - Math.min(first, second)));
 }
 
-/** False for a description of a person, and for "I'm in Lisbon next week, who could I have coffee with?". */
-function asksForService({ meaning, needKind, form }: Question): boolean {
-  const main = findMainConcept(meaning);
-  if (needKind === 'seek') return true;
-  if (form === 'recollection' || main === undefined) return false;
-  // "Who plays the tuba?" can ask for a remembered detail.
-  return (
-    meaning.serviceTypes.some((type) => type !== 'companionship') ||
-    (main.weight === WEIGHT.primary && isJobConcept(main.concept))
-  );
-}
-
 function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: string) => boolean): RankedContact[] {
   const conceptMatches = matchConcepts(indexes, question, isEligible);
-  const { words, termWords, needKind, form } = question;
-  const isService = asksForService(question);
+  const { words, termWords, synonyms, needKind, form, isService } = question;
   const termStems = (isService && findMainConcept(question.meaning)?.stems) || [];
   const coverage = createCoverage(indexes, words, {
     needKind,
     termStems,
-    usesSynonyms: !isService && form !== 'problem',
+    synonyms,
   });
-  const termCoverage = createCoverage(indexes, termWords, { needKind, termStems: [], usesSynonyms: false });
+  const termCoverage = createCoverage(indexes, termWords, { needKind, termStems: [], synonyms: NO_SYNONYMS });
   const getMinCoverage = (contactId: string): number => {
     if (isService) return MIN_COVERAGE.service;
-    const hasSeveralDetails = form === 'recollection' && coverage.countSpecificWords(contactId) > 1;
+    const hasSeveralDetails = form !== 'problem' && coverage.countSpecificWords(contactId) > 1;
     return hasSeveralDetails ? MIN_COVERAGE.severalDetails : MIN_COVERAGE.description;
   };
   const contactIds = new Set([
@@ -71,7 +56,7 @@ function rankBySubject(indexes: Indexes, question: Question, isEligible: (id: st
   ]);
   return [...contactIds].map((contactId) => {
     const match = conceptMatches.get(contactId);
-    const conceptScore = calibrateScore(match?.score ?? 0, MATCH_THRESHOLD);
+    const conceptScore = calibrateScore(match?.score ?? 0, MIN_ANSWER_SCORE);
     const wordScore = Math.max(
       calibrateScore(coverage.scoreContact(contactId), getMinCoverage(contactId)),
       termCoverage.scoreContact(contactId) * CANDIDATE_ONLY_FACTOR,
@@ -94,7 +79,7 @@ function rankByPlace(indexes: Indexes, question: Question, place: NonNullable<Qu
     residents.has(contactId) || mentions.some((postings) => postings.has(contactId));
 
   const { visitWords } = getLexicon();
-  const isService = asksForService(question);
+  const { isService } = question;
   const isVisit = !isService && question.words.some(({ key }) => visitWords.has(key));
   const hasSubject = [...question.words, ...question.termWords].some(
     ({ key, isSubject }) => isSubject && !visitWords.has(key),

@@ -12,8 +12,8 @@ export type Lexicon = WordLists & {
   concepts: Map<string, Concept>;
   /** Terms of one word, by stem. */
   wordTerms: Map<string, Term[]>;
-  /** Terms of several words, by the stems of their first two words joined by a space. */
-  phraseTerms: Map<string, Term[]>;
+  /** Terms of several words, by the stems of their first and second word. */
+  phraseTerms: Map<string, Map<string, Term[]>>;
   /** The stem of every word that occurs in a term, by key. */
   stemsByKey: Map<string, string>;
   termStems: Set<string>;
@@ -50,8 +50,12 @@ function addTerm(lexicon: Lexicon, concept: Concept, strength: TermStrength, tex
   }
   if (strength === 'strong') keys.forEach(lexicon.dictionary.add);
   if (strength === 'strong' && keys.length === 1) concept.wordKeys.push(...keys);
-  const terms = stems.length === 1 ? lexicon.wordTerms : lexicon.phraseTerms;
-  getOrCreate(terms, stems.slice(0, 2).join(' '), () => []).push({ concept, strength, keys, stems, hasConjunction });
+  const [firstStem = '', secondStem] = stems;
+  const terms =
+    secondStem === undefined
+      ? lexicon.wordTerms
+      : getOrCreate(lexicon.phraseTerms, firstStem, () => new Map<string, Term[]>());
+  getOrCreate(terms, secondStem ?? firstStem, () => []).push({ concept, strength, keys, stems, hasConjunction });
 }
 
 function addTerms(lexicon: Lexicon, concept: Concept, definition: ConceptDefinition): void {

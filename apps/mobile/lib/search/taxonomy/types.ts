@@ -36,7 +36,7 @@ export type Domain = Readonly<Record<string, ConceptDefinition>>;
 
 /**
  * Everyday words that occur when people describe the problem that a concept solves, separated by spaces, by concept id.
- * One such word proves little, so cues serve questions only, and never make an intro.
+ * One such word proves little, so cues serve questions, and in a seek only choose among the specialities of a concept.
  */
 export type Cues = Readonly<Record<string, string>>;
 

@@ -11,12 +11,13 @@ export const SERVICE_TYPE_WORDS = {
   supply: `sell sold sale seller buy bought purchase supply supplier dealer wholesale wholesaler import importer produce
     producer manufacture manufacturer maker grow grower breed breeder stock used secondhand verkaufen verkauft verkauf
     kaufen kauft liefern liefert lieferant händler handelt großhandel importieren produzieren herstellen hersteller
-    fertigt züchtet züchter gebraucht vertreibt`,
+    fertigt züchtet züchter gebraucht vertreibt
+    deliver delivery`,
   rental: `rent rental lend borrow lease charter sublet mieten miete vermieten vermietet vermietung leihen ausleihen
     verleihen verleiht verleih chartern`,
   installation: `install installer installation fitter mount installieren einbauen einbau montieren montage monteur`,
   companionship: `partner buddy companion mate opponent teammate play spielen spielt mitspieler mitstreiter gruppe`,
-  transport: `deliver delivery haul moved transported transportieren überführt überführung`,
+  transport: `haul moved transported transportieren überführt überführung`,
   inspection: `inspect inspection inspector appraise appraisal appraiser valuation value valuer authenticate
     checked worth wert gutachten gutachter begutachtet prüft prüfer schätzen schätzt sachverständiger`,
   storage: `store storage boarding mooring berth lagern einlagern stellplatz liegeplatz`,

@@ -44,7 +44,7 @@ const OCCUPATIONS = `doctor/physician/medic/arzt/ärztin:surgeon/gp/chirurg nurs
 const PASTIMES = `dog/hund/hündin:puppy/labrador/terrier/poodle/beagle/greyhound/dachshund/spaniel/collie/retriever/husky/pug
   dog/hund:dackel/pudel/mops/welpe/windhund/schäferhund/whippet/corgi/bulldog dachshund/dackel poodle/pudel pug/mops
   cat/katze/kater:kitten horse/pferd:pony/islandpferd/dressage/dressur chickens/hens/hühner goats/ziegen sheep/schafe
-  bird/vogel/vögel/birdwatcher/birdwatching/birder:parrot/falcon/owl/pigeons/papagei parrot/papagei pigeons/tauben
+  bird/vogel/vögel/birdwatcher/birdwatching/birder:parrot/canaries/falcon/owl/pigeons/papagei parrot/papagei pigeons/tauben
   bees/beekeeper/beehives/hives/bienen/imker tortoise/turtle/schildkröte snake/schlange:python donkey/esel
   boat/ship/boot/schiff:houseboat/yacht/ferry/folkboat/sailboat/narrowboat/barge/dinghy/hausboot/segelboot/fähre
   van/camper/campervan/motorhome/wohnmobil/bulli motorbike/motorcycle/biker/motorrad:ducati/harley/vespa
@@ -90,7 +90,7 @@ const THINGS = `water/wasser tower/turm house/haus barn/scheune village/dorf tow
   car/auto/wagen:porsche/volvo/citroën/beetle/käfer/oldtimer truck/lorry/lkw tractor/traktor/trecker tent/zelt
   caravan/wohnwagen balloon/ballon glider/segelflieger/segelflugzeug kite/drachen clock/uhr pen/füller/stift
   map/atlas/landkarte coin/münze toy/spielzeug doll/puppe puzzle/rätsel:crossword/kreuzworträtsel game/spiel
-  film/movie/kino/cinema television/tv/fernsehen song/lied music/musik star/stern/astronomy/telescope stone/rock/stein
+  film/movie/kino/cinema television/tv/fernsehen song/lied music/musik star/stern/astronomy/astronomer/telescope stone/rock/stein
   wood/wooden/holz paper/papier bag/tasche:backpack/rucksack leg/bein eye/auge voice/stimme
   deaf/gehörlos/taub wheelchair/rollstuhl racing/race/rally/formula/rennen/rennfahrer driver/drives/fahrer/fährt
   finance/financial/finanzen:cfo tech/technology/software medical/medicine/health/medtech/medizin law/legal/lawyer

@@ -11,6 +11,7 @@ import { CLAUSE_CUES } from './vocabulary/clauseCues';
 import { AUXILIARIES, PREPOSITIONS } from './vocabulary/grammar';
 import {
   MEETING_CUES,
+  OWNER_OPENERS,
   OWNER_SUBJECTS,
   POLITE_OPENERS,
   QUESTION_OPENERS,
@@ -29,6 +30,8 @@ const MAX_MEETING_CUE_INDEX = 2;
 function findCertainName(note: Note): Span | undefined {
   const name = findName(note);
   if (!name) return undefined;
+  // In the owner's own problem, a lowercase word is no name: "Our AWS bill is huge".
+  if (OWNER_OPENERS.hasWord(note.tokens[0]) && !isCapitalized(note.tokens[name.start])) return undefined;
   const next = note.tokens[name.end];
   const isMarked = note.isCased && isCapitalized(note.tokens[name.end - 1]) && name.end > 1;
   const isSubject =

@@ -8,7 +8,7 @@ export const FINANCE_AND_LAW_CUES: Cues = {
   payroll: `pay paying hired employee staff wages salary contributions payslip bezahlen eingestellt angestellte
     gehalt abrechnen`,
   cfo: `cash money running figures numbers profit profitable losing margin forecast spreadsheet board costs burn geld
-    zahlen gewinn verlust überblick knapp`,
+    zahlen gewinn verlust überblick knapp budget`,
   debtCollection: `customer client pay paid bill invoice ignoring ignores reminder owes late money outstanding
     ghosted kunde zahlt zahlen rechnung bezahlt geld erinnerung`,
   insolvency: 'broke bust creditors bills wages afford collapse debts gläubiger zahlen schließen',
@@ -29,15 +29,15 @@ export const FINANCE_AND_LAW_CUES: Cues = {
     konto girokonto zinsen erspartes`,
   pensions: 'old age retire enough future employed alter vorsorgen später',
   insurance: `damage accident risk protect protected claim sues pay happens mistake fire theft schaden unfall risiko
-    passiert haften`,
+    passiert haften policy covered`,
   legal: 'court letter threatening threat rights sues judge summons drohen droht rechte vorladung',
   contractLaw: `sign signed terms pages understand agreement supplier client clause breach read unterschrift
-    bedingungen verstehen`,
+    bedingungen verstehen signing unterschreiben`,
   corporateLaw: `shares founders cofounder equity investor found register entity stake split anteile gründen
-    beteiligen`,
+    beteiligen leaving half company keep official business project side legal`,
   employmentLaw: `employee staff worker fire sack boss job work notice overtime rid sick warning pregnant terminated
     mitarbeiter chef überstunden loswerden rausgeworfen handed termination dismissed redundant severance package
-    probation`,
+    probation employer arbeitgeber`,
   patent: `copy copies steal stealing idea invented mechanism device competitor protect technology kopieren klauen
     idee schützen nachbauen`,
   trademark: `name logo brand competitor identical similar same protect copy using rival konkurrent schützen gleichen
@@ -53,17 +53,17 @@ export const FINANCE_AND_LAW_CUES: Cues = {
   familyLaw: `wife husband spouse ex left leaving kids children over cheated cheating affair moved assets ehemann
     ehefrau ausgezogen verlassen kinder`,
   inheritance: `died death dead mother father brother sister siblings aunt uncle grandmother house gets leave left
-    share dies geschwister bruder schwester tod haus sterbe`,
+    share dies geschwister bruder schwester tod haus sterbe estate`,
   tenancyLaw: `landlord landlady tenant flat apartment rent notice throw kick refuses lease vermieter wohnung miete
     rauswerfen kündigt`,
   immigration: `foreign foreigner abroad expires expiring stay papers legally allowed hire country authorities
-    embassy ausland ausländisch papiere bleiben läuft botschaft`,
+    embassy ausland ausländisch papiere bleiben läuft botschaft passport`,
   criminalLaw: `accused court trial jail prison fraud theft caught questioned raid anzeige betrug gefängnis vorladung
     durchsuchung`,
   trafficLaw: 'licence points camera driving caught crash speed führerschein punkte blitzer',
   consumerLaw: 'refund airline cancelled warranty scammed storniert garantie',
   mediation: `cofounder partner partners neighbour siblings colleagues agree fight argue shouting speaking rows
-    neutral talk mitgründer nachbar einigen reden`,
+    neutral talk mitgründer nachbar einigen reden tension`,
   leasing: 'vans cars fleet buy afford monthly raten',
   factoring: 'days wait pay invoices cash gap ninety zahlungsziel',
   audit: 'accounts checked bank investors independent sign prüfen',

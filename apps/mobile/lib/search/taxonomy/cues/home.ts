@@ -6,22 +6,23 @@ export const HOME_CUES: Cues = {
   interior: `room rooms living colours look cold bare dull furniture style atmosphere cramped wohnzimmer ungemütlich
     räume`,
   structural: `wall crack cracks beam ceiling collapse standing open knock sagging weight hold foundation riss risse
-    einsturz decke tragen`,
+    einsturz decke tragen wand`,
   buildingSurvey: 'house buy buying defects hidden condition check viewing mängel zustand',
   renovation: 'house flat bought wreck rundown ruin gut redo dilapidated haus gekauft baufällig',
   bathrooms: 'bath bathtub shower seventies wanne dusche',
   plastering: 'wall crumbling holes cracks putz bröckelt',
   roofing: `ceiling stain drip dripping leak leaking rain pours water storm tiles slates blew bucket bedroom decke
-    fleck regen sturm ziegel undicht eimer tropft`,
+    fleck regen sturm ziegel undicht eimer tropft slate loose chimney wind attic rains`,
   damp: `cellar basement smell smells wet wall walls patches spots stains crumbling condensation black fungus keller
     riecht nass flecken wand`,
   electrician: `power lights light switch plug outlet sparks sparking burning trips dark dead oven kettle shock
-    buzzing licht funken fliegt`,
+    buzzing licht funken fliegt lampen kabel strom wires`,
   evCharging: 'electric car charge garage driveway tesla elektroauto laden',
   plumbing: `water leak leaking drip puddle drain flush overflowing bath bathroom kitchen sink floor gurgling running
-    wasser pfütze läuft bad undicht`,
+    wasser pfütze läuft bad undicht blocked`,
   heating: 'cold warm heat shower water lukewarm winter gas oil banging freezing icy kalt wasser frieren',
-  airConditioning: 'hot heat summer boiling stuffy degrees cool sweating hitze stickig kühlen',
+  airConditioning: `hot heat summer boiling stuffy degrees cool sweating hitze stickig kühlen unbearable july august
+    heatwave top unerträglich`,
   chimneys: 'smoke stove fire soot rauch ofen',
   solar: 'roof electricity sun power generate bill independent grid dach strom sonne erzeugen',
   energy: `bill bills heating warm fortune expensive gas electricity costs house draught efficient teuer verbrauch
@@ -32,10 +33,10 @@ export const HOME_CUES: Cues = {
   windows: 'window pane glass draught smashed fogged scheibe zieht',
   painting: 'wall walls colour shabby scuffed fresh white yellowed farbe',
   flooring: 'creak creaking scratched worn boards carpet knarrt zerkratzt',
-  locksmith: 'key keys door lock slammed shut inside snapped stuck lost tür zugefallen abgebrochen',
-  alarms: 'thieves burglars broke stolen break safe einbrecher diebe',
+  locksmith: 'key keys door lock slammed shut inside snapped stuck lost tür zugefallen abgebrochen safe',
+  alarms: 'thieves burglars broke stolen break safe einbrecher diebe broken houses street neighbourhood',
   handyman: 'hang mount shelf drill assemble ikea odd jobs lamp aufhängen bohren',
-  gardening: 'grass bushes plants overgrown wild roses leaves büsche pflanzen',
+  gardening: 'grass bushes plants overgrown wild roses leaves büsche pflanzen yard terrasse',
   gardenDesign: 'garden yard mud bare empty plot beautiful garten',
   treeCare: `limb branch trunk leaning hanging dead fall storm birch beech pine spruce chestnut walnut willow roots
     ast äste birke buche tanne fichte morsch`,
@@ -57,10 +58,11 @@ export const HOME_CUES: Cues = {
   moving: 'move boxes furniture sofa piano carry flat house floor van heavy möbel ziehen tragen stock',
   clearance: `stuff full empty house flat cellar attic rid rubbish belongings late died grandma clear leer räumen
     kram gerümpel`,
-  car: 'noise rattling smoke start starts dashboard steering oil stalls breakdown klappert geräusch wagen bonnet hood',
+  car: `noise rattling smoke start starts dashboard steering oil stalls breakdown klappert geräusch wagen bonnet hood
+    motor`,
   bodywork: 'scratch scratched bumper reversed rust door kratzer stoßstange rost',
   classicCars: 'rusty rusting barn sixties seventies garage rost',
-  bikeRepair: 'wheel pedal brakes saddle squeaks tyre gear rad quietscht gangschaltung bremse reifen',
+  bikeRepair: 'wheel pedal brakes saddle squeaks tyre gear rad quietscht gangschaltung bremse reifen chain gears',
   watches: 'ticking stopped slow minutes wind tickt stehengeblieben',
   jewellery: 'propose proposal gold silver stone bracelet earrings clasp resize antrag armband',
   tailoring: `jacket coat skirt jeans shirt wide tight long loose fit seam ripped torn button jacke mantel rock eng
@@ -97,4 +99,7 @@ export const HOME_CUES: Cues = {
   bookbinding: 'book bible falling apart pages spine einband',
   hifi: 'hums crackles stereo brummt',
   coffeeMachines: 'coffee leaks grinder steam',
+  art: 'canvas valuable worth signed attic wertvoll',
+  auctions: 'valuable worth collection sell inherited wertvoll',
+  lighting: 'dark gloomy dim lamps bright dunkel lampen',
 };

@@ -1,7 +1,7 @@
 import type { Cues } from '../types';
 
 export const LEISURE_CUES: Cues = {
-  catering: 'eat hungry meal menu people party reception celebration guests vegetarian satt feier',
+  catering: 'eat hungry meal menu people party reception celebration guests vegetarian satt feier dinner lunch',
   cakes: 'birthday dessert sweet tiers geburtstag nachtisch',
   venue: 'place room space party wedding people celebration reception ort raum platz feier',
   wedding: 'married marry wedding proposed planning overwhelmed hochzeit antrag',
@@ -15,10 +15,10 @@ export const LEISURE_CUES: Cues = {
   dogSitting: 'away holiday travel trip weekend alone walk puppy along abroad verreisen urlaub allein mitnehmen',
   catSitting: 'away holiday travel trip weekend feed alone verreisen urlaub füttern',
   dogTraining: `dog terrier labrador shepherd collie beagle postman visitors snaps bite pulls berserk crazy listen
-    lead howls chases sofa zieht schnappt besuch postbote jault`,
+    lead howls chases sofa zieht schnappt besuch postbote jault recall jumps`,
   petGrooming: 'fur coat claws shaggy dog poodle fell krallen',
   veterinarian: `dog cat puppy kitten parrot pet animal sick ill eating swallowed throwing paw scratching fur blood
-    hund katze kater krank pfote erbricht`,
+    hund katze kater krank pfote erbricht lump`,
   foodSafety: 'inspector inspection kitchen food allergens kontrolle',
   foodDevelopment: 'recipe spoils mouldy longer taste rezept',
   cookingClasses: 'cook kitchen burn takeaway recipes kochen',

@@ -5,9 +5,9 @@ export const TECHNOLOGY_CUES: Cues = {
   warehousing: 'boxes stock goods space full room garage store overflowing kartons ware platz voll',
   fulfilment: `orders boxes parcels pack packing ship post evenings garage living labels returns bestellungen packen
     verschicken`,
-  freight: 'goods pallets ship overseas china asia machine send port ocean ware schicken',
+  freight: 'goods pallets ship overseas china asia machine send port ocean ware schicken hafen',
   customs: `shipment goods parcel stuck held border port import export forms paperwork declaration sendung ware hängt
-    fest`,
+    fest sitting weeks released clear duty`,
   courier: 'today urgent deliver parcel town across documents eilig',
   sourcing: `supplier suppliers factory china asia cheaper quality parts unreliable lieferant fabrik material costs
     prices purchasing`,
@@ -17,7 +17,7 @@ export const TECHNOLOGY_CUES: Cues = {
   textiles: 'jackets shirts dresses clothes collection label produce sew factory swimwear jacken kollektion nähen',
   foodProduction: 'recipe sauce jars bottles kitchen batches demand produce rezept gläser',
   packaging: 'box boxes arrive broken damaged wrap plastic eco parcel karton plastik',
-  prototyping: 'idea sketch model sample invention gadget skizze modell',
+  prototyping: 'idea sketch model sample invention gadget skizze modell muster',
   mechanical: 'hinge mechanism part drawing sketch machine housing bauteil zeichnung',
   electronics: 'device gadget board chip sensor circuit battery overheats gerät',
   software: 'build idea platform tool code technical bauen idee',
@@ -45,7 +45,8 @@ export const TECHNOLOGY_CUES: Cues = {
     wiped clicking dateien fotos verloren weg`,
   computers: 'screen keyboard spilled boot bildschirm tastatur',
   phones: 'screen dropped shattered battery cracked runtergefallen',
-  data: 'figures numbers data spreadsheets overview charts trends sense sales products analyse zahlen überblick',
+  data: `figures numbers data spreadsheets overview charts trends sense sales products analyse zahlen überblick
+    tracking visitors reports insights berichte`,
   statistics: 'study survey results sample data significant studie ergebnisse',
   forecasting: 'stock demand order predict sell overstock season nachfrage vorhersagen',
   ai: 'smart automatically predict classify documents algorithm model algorithmus',
@@ -56,7 +57,7 @@ export const TECHNOLOGY_CUES: Cues = {
   crm: `leads prospects contacts customers follow track forget forgetting notes sticky spreadsheet deals nachfassen
     überblick`,
   erp: 'stock orders inventory track warehouse spreadsheets bestand',
-  coldChain: 'cold fresh melt spoil cool temperature verdirbt kühl',
+  coldChain: 'cold fresh melt spoil cool temperature verdirbt kühl food going off',
   roadFreight: 'truck pallets lorry load deliver paletten',
   printing3d: 'part plastic replacement print model ersatzteil',
   firmware: 'device software freezes chip bluetooth update gerät',

@@ -66,9 +66,9 @@ export const ACCOUNTING: Domain = {
       finanzvorstände, kaufmännischer leiter, kaufmännische leiter, fractional cfo, interim cfo, fp&a,
       financial forecast, financial projections, treasury, unit economics, kostenrechnung, finance chief,
       finance function, financial planning startups, business case, liquiditätsengpass, financial controller,
-      controllerin, financial plan, finance person, finance expert, cash planning, finanzierungsplan`,
+      controllerin, finance person, finance expert, cash planning, finanzierungsplan`,
     weakTerms: 'forecasting, finance, finances, finanzen, controller',
-    problemTerms: 'runway, budget, margins, profitable, numbers bank, zahlen griff, marge',
+    problemTerms: 'runway, margins, profitable, numbers bank, zahlen griff, marge',
   },
   debtCollection: {
     en: 'debt collection',
@@ -94,7 +94,7 @@ export const ACCOUNTING: Domain = {
   debtAdvice: {
     en: 'debt counselling',
     de: 'Schuldnerberatung',
-    equivalents: ['insolvency'],
+    servedBy: ['insolvency'],
     terms: 'debt advice, debt advisor, schuldnerberater, überschuldet',
     problemTerms: 'debt, schulden',
   },

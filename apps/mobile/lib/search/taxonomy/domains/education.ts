@@ -9,8 +9,8 @@ export const EDUCATION: Domain = {
     terms: `tutor, homework, exam preparation, exam prep, nachhilfelehrer, hausaufgaben, prüfungsvorbereitung,
       private tutor, gcse, nachhilfeunterricht, private teacher, privatlehrer, lernhilfe, after school help`,
     weakTerms: 'chemistry, abitur',
-    problemTerms: `grades, failing, exams, noten, versetzung, klassenarbeit, school marks, sitzenbleiben,
-      struggling school, behind school, schlechte noten, schule schwer, exam`,
+    problemTerms: `grades, exams, noten, versetzung, klassenarbeit, school marks, sitzenbleiben, struggling school,
+      behind school, schlechte noten, schule schwer, exam`,
   },
   maths: {
     en: 'maths tutoring',
@@ -35,7 +35,7 @@ export const EDUCATION: Domain = {
     isLocal: true,
     parent: 'tutoring',
     terms: `chemistry tutor, biology tutor, chemistry lessons, teach chemistry, teach biology, chemistry exam,
-      biologie nachhilfe`,
+      biologie nachhilfe, hilft chemie, nachhilfe chemie`,
     problemTerms: 'chemistry, chemie, biology',
   },
   dyslexia: {
@@ -44,7 +44,7 @@ export const EDUCATION: Domain = {
     kind: 'skill',
     isLocal: true,
     terms: 'dyslexia, dyslexic, dyscalculia, legasthenie, dyskalkulie, lrs, lerntherapeut, lerncoach',
-    problemTerms: 'reading and spelling, lesen und schreiben, reading, spelling',
+    problemTerms: 'reading and spelling, lesen und schreiben, spelling',
   },
   languageLessons: {
     en: 'language lessons',

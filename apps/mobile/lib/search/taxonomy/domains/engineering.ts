@@ -8,7 +8,7 @@ export const ENGINEERING: Domain = {
     terms: `electronics, pcb, circuit board, iot, electrical engineer, hardware engineer, elektronik, platine,
       leiterplatte, elektroingenieur, hardwareentwicklung, circuit design, schematic, schaltung, platinenlayout,
       hardware design, hardware development, fpga, power electronics, designs circuits, entwickelt platinen,
-      elektronikentwickler, schaltungsdesign`,
+      elektronikentwickler, schaltungsdesign, antenna, rf engineer, wireless hardware, radio modules, antenne`,
     weakTerms: 'hardware',
     problemTerms: 'prototype board',
   },
@@ -51,7 +51,7 @@ export const ENGINEERING: Domain = {
     equivalents: ['printing3d'],
     related: ['manufacturing'],
     terms: 'prototype, makerspace, prototyp, 3d druck, builds prototypes, funktionsmuster',
-    problemTerms: 'physical model, mock up, first sample, muster',
+    problemTerms: 'physical model, mock up, first sample',
   },
   printing3d: {
     en: '3D printing',

@@ -13,8 +13,8 @@ export const FOOD: Domain = {
       event catering, wedding catering, corporate catering, street food, pop up dinners, event food, party food,
       essenslieferung`,
     weakTerms: 'chef, cook, cooks, food, koch, köchin, kocht, essen',
-    problemTerms: `feed, guests, gäste, verköstigen, bewirten, bewirtung, lunch, dinner, feed people, food people,
-      essen personen, verpflegen, wedding menu, vegan food`,
+    problemTerms: `feed, verköstigen, bewirten, bewirtung, feed people, food people, essen personen, verpflegen,
+      wedding menu, vegan food`,
   },
   cookingClasses: {
     en: 'cooking classes',

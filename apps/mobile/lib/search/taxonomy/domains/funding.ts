@@ -72,7 +72,7 @@ export const FUNDING: Domain = {
   leasing: {
     en: 'equipment leasing',
     de: 'Leasing',
-    equivalents: ['loan'],
+    servedBy: ['loan'],
     terms: `asset finance, equipment finance, maschinenfinanzierung, mietkauf, lease vans, lease cars, lease machine,
       vehicle leasing, leasen, finances machinery, finance machine, finance equipment, finanziert maschinen`,
   },
@@ -97,7 +97,7 @@ export const FUNDING: Domain = {
       tax credits, förderung, förderantrag, fördergeld, zuschuss, zuschüsse, förderprogramm, forschungszulage,
       gründungszuschuss, non dilutive, public money, state funding, state aid, r&d funding, innovation funding,
       funding bid, eic accelerator, fördertöpfe, staatliche gelder, öffentliche gelder, drittmittel, bafa,
-      förderberatung, fördermittelberatung, förderungen, secures grants`,
+      förderberatung, fördermittelberatung, förderungen, secures grants, research allowance`,
     problemTerms: 'funding government, geld staat, government money, eu money',
   },
   crowdfunding: {

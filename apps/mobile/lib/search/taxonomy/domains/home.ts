@@ -9,8 +9,8 @@ export const HOME: Domain = {
       galabau, planting, bepflanzung, maintains gardens, pflegt gärten, gärten, groundskeeper, grabpflege,
       vegetable garden`,
     weakTerms: 'garden, garten',
-    problemTerms: `overgrown, trees, weeds, backyard, bäume, verwildert, terrasse, flower beds, beete, unkraut,
-      jungle, yard, hedges, brambles`,
+    problemTerms: `overgrown, trees, weeds, backyard, bäume, verwildert, flower beds, beete, unkraut, jungle, hedges,
+      brambles`,
   },
   gardenDesign: {
     en: 'garden design',
@@ -67,7 +67,7 @@ export const HOME: Domain = {
     isLocal: true,
     parent: 'cleaning',
     terms: `window cleaner, fensterputzer, glasreinigung, fenster putzen, facade cleaning, fassadenreinigung,
-      graffiti removal`,
+      graffiti removal, wash windows`,
   },
   carpetCleaning: {
     en: 'carpet cleaning',
@@ -150,7 +150,7 @@ export const HOME: Domain = {
     terms: 'sharpen, messer schleifen, schleiferei, knife grinder, scherenschleifer',
     problemTerms: 'knives, blunt, stumpf, messer',
   },
-  firewood: { en: 'firewood', de: 'Brennholz', kind: 'object', terms: 'kaminholz, wood pellets' },
+  firewood: { en: 'firewood', de: 'Brennholz', kind: 'object', terms: 'kaminholz, wood pellets', weakTerms: 'logs' },
   pressureWashing: {
     en: 'pressure washing',
     de: 'Hochdruckreinigung',

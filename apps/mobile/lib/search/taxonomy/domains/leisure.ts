@@ -77,7 +77,7 @@ export const LEISURE: Domain = {
     en: 'nail care',
     de: 'Maniküre',
     isLocal: true,
-    terms: 'manicure, pedicure, nail salon, nail artist, nagelstudio',
+    terms: 'manicure, pedicure, nail salon, nail artist, nagelstudio, gel nails',
   },
   tattoos: {
     en: 'tattoos',
@@ -90,7 +90,7 @@ export const LEISURE: Domain = {
     kind: 'skill',
     terms: `stylist, personal shopper, image consultant, colour analysis, farbberatung, typberatung,
       wardrobe consultation, personal stylist, work wardrobe, dress better`,
-    problemTerms: 'outfits, wear, kleiderschrank',
+    problemTerms: 'outfits, kleiderschrank',
   },
   tailoring: {
     en: 'tailoring',
@@ -105,7 +105,7 @@ export const LEISURE: Domain = {
   bridalWear: {
     en: 'bridal wear',
     de: 'Brautmode',
-    equivalents: ['tailoring'],
+    servedBy: ['tailoring'],
     terms: 'wedding dress, bridal gown, brautkleid, hochzeitskleid',
   },
   shoes: {

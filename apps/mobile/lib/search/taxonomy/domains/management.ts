@@ -84,9 +84,9 @@ export const MANAGEMENT: Domain = {
     kind: 'skill',
     related: ['strategy'],
     terms: `coo, process optimisation, process optimization, six sigma, prozessberatung, lean management,
-      lean manufacturing, lean production, kaizen, streamline, throughput, durchlaufzeiten`,
+      lean manufacturing, lean production, kaizen, streamline, throughput, durchlaufzeiten, lean methods`,
     weakTerms: 'operations, lean, processes, prozesse, abläufe',
-    problemTerms: 'bottleneck, inefficient',
+    problemTerms: 'bottleneck, inefficient, lead times',
   },
   digitalisation: {
     en: 'digital transformation',
@@ -109,14 +109,14 @@ export const MANAGEMENT: Domain = {
       admin support, assistenz, virtuelle assistenz, sekretariat, backoffice, bürokraft, büroservice, manage inbox,
       diary management`,
     weakTerms: 'assistant, paperwork, papierkram',
-    problemTerms: 'inbox, calendar, admin, terminplanung, scheduling, drowning email, overwhelmed email',
+    problemTerms: 'inbox, admin, terminplanung, scheduling, drowning email, overwhelmed email',
   },
   quality: {
     en: 'quality management',
     de: 'Qualitätsmanagement',
     kind: 'skill',
     terms: `iso 9001, quality assurance, qualitätssicherung, quality control, quality inspection, qualitätskontrolle,
-      qm, iatf, quality engineer`,
+      qm, iatf, quality engineer, quality certificate`,
     weakTerms: 'iso, certification, zertifizierung',
   },
   workSafety: {

@@ -44,8 +44,9 @@ export const MEDIA: Domain = {
     en: 'food photography',
     de: 'Food-Fotografie',
     parent: 'photography',
-    equivalents: ['productPhoto'],
-    terms: 'food photographer, food stylist, photograph dishes, menu photos, foodfotograf',
+    servedBy: ['productPhoto'],
+    terms: `food photographer, food stylist, photograph dishes, menu photos, foodfotograf, shoots food, pictures menu,
+      pictures dishes`,
   },
   propertyPhoto: {
     en: 'architectural photography',
@@ -58,8 +59,9 @@ export const MEDIA: Domain = {
     en: 'family photography',
     de: 'Familienfotografie',
     parent: 'photography',
-    equivalents: ['portraitPhoto'],
-    terms: 'newborn photos, baby photos, family portraits, maternity photos, babyfotos, familienfotos',
+    servedBy: ['portraitPhoto'],
+    terms: `newborn photos, baby photos, family portraits, maternity photos, babyfotos, familienfotos,
+      photographs newborns, photographs families, fotografiert neugeborene, fotografiert familien, pictures baby`,
   },
   petPhoto: {
     en: 'pet photography',
@@ -128,7 +130,8 @@ export const MEDIA: Domain = {
     related: ['podcast', 'music'],
     terms: `sound engineer, audio, sound design, recording studio, music producer, audio editing, tontechniker,
       tonstudio, toningenieur, musikproduktion, sound designer, sound effects, mix album, record album, record demo,
-      abmischen, sounddesign, sound mixer, tonmeister, music mixing, sound recordist`,
+      abmischen, sounddesign, sound mixer, tonmeister, music mixing, sound recordist, mixes albums, masters albums,
+      mix songs, mix ep`,
     weakTerms: 'mixing, mastering',
   },
   composing: {

@@ -27,10 +27,10 @@ export const PERSONAL_FINANCE: Domain = {
   insurance: {
     en: 'insurance',
     de: 'Versicherungen',
-    terms: `insurance broker, insurer, insure, versicherung, versicherungsmakler, versichern, versichert,
-      underwriter, insures, insurance brokerage`,
+    terms: `insurance broker, insurer, insure, versicherung, versicherungsmakler, versichern, versichert, underwriter,
+      insures, insurance brokerage`,
     weakTerms: 'cover, coverage',
-    problemTerms: 'liability, insured, policy, absichern, absicherung, uninsured, covered, sued client',
+    problemTerms: 'liability, insured, absichern, absicherung, uninsured, sued client',
   },
   businessInsurance: {
     en: 'business insurance',
@@ -49,7 +49,8 @@ export const PERSONAL_FINANCE: Domain = {
     en: 'life and disability insurance',
     de: 'Lebensversicherung',
     parent: 'insurance',
-    terms: 'life insurance, disability insurance, income protection, berufsunfähigkeit, berufsunfähigkeitsversicherung',
+    terms: `life insurance, disability insurance, income protection, berufsunfähigkeit, berufsunfähigkeitsversicherung,
+      insures disability`,
   },
   propertyInsurance: {
     en: 'home insurance',

@@ -11,7 +11,7 @@ export const SALES: Domain = {
       vertriebsaufbau, sales process, sales pipeline, sales strategy, salespeople, sales agent, closes deals,
       builds sales teams, vertriebsprofi, sales leader, sales consulting, sales leadership`,
     weakTerms: 'selling, verkauf, verkäufer',
-    problemTerms: 'close deals, sell better, revenue, umsatz, first salesperson',
+    problemTerms: 'close deals, sell better, first salesperson',
   },
   leadGeneration: {
     en: 'lead generation',
@@ -21,9 +21,9 @@ export const SALES: Domain = {
     terms: `lead gen, cold calling, cold outreach, outbound, prospecting, customer acquisition, client acquisition,
       kaltakquise, akquise, leadgenerierung, neukundengewinnung, kundengewinnung, telefonakquise, appointment setting,
       book meetings, sdr, telemarketing, cold emails, books meetings, books demos, generates leads, fills pipelines,
-      win customers, find customers, kunden gewinnen, kunden finden, sales leads`,
+      win customers, kunden gewinnen, sales leads`,
     weakTerms: 'leads',
-    problemTerms: 'pipeline empty, enquiries, anfragen',
+    problemTerms: 'pipeline empty, enquiries, anfragen, find customers, kunden finden',
   },
   salesTraining: {
     en: 'sales training',
@@ -31,9 +31,9 @@ export const SALES: Domain = {
     kind: 'skill',
     parent: 'sales',
     related: ['negotiation'],
-    terms: `sales trainer, sales coach, sales coaching, train sales, trains sales, verkaufstraining,
-      vertriebstrainer, vertriebscoach, verkaufsschulung, vertriebsschulung, schult vertrieb, trainiert verkäufer,
-      train reps, teach selling`,
+    terms: `sales trainer, sales coach, sales coaching, train sales, trains sales, verkaufstraining, vertriebstrainer,
+      vertriebscoach, verkaufsschulung, vertriebsschulung, schult vertrieb, trainiert verkäufer, train reps,
+      teach selling, schult verkäufer`,
   },
   negotiation: {
     en: 'negotiation',
@@ -91,7 +91,6 @@ export const SALES: Domain = {
       markt erschließen, expandiert, companies enter, brands launch, brands enter, open subsidiary, expand abroad,
       start selling abroad, tochtergesellschaft, niederlassung gründen`,
     weakTerms: 'expand, expanding, expansion',
-    problemTerms: 'abroad, ausland',
   },
   tenders: {
     en: 'public tenders',

@@ -12,7 +12,7 @@ export const WRITING: Domain = {
       write landing pages, write emails, write websites, write ads, writes slogans, schreibt webseiten, wordsmith,
       content writing, sales emails, marketing texts, advertising copy`,
     weakTerms: 'copy, texts, writer, writing, write, texte',
-    problemTerms: 'words, good words, formulieren',
+    problemTerms: 'good words, formulieren',
   },
   ghostwriting: {
     en: 'ghostwriting',
@@ -106,7 +106,7 @@ export const WRITING: Domain = {
     en: 'public relations',
     de: 'Pressearbeit',
     kind: 'skill',
-    equivalents: ['journalism'],
+    servedBy: ['journalism'],
     related: ['marketing'],
     terms: `pr, press, publicist, publicity, media coverage, press coverage, press release, media relations,
       media contacts, crisis communication, spokesperson, media attention, presse, öffentlichkeitsarbeit,
@@ -114,8 +114,8 @@ export const WRITING: Domain = {
       media exposure, knows journalists, medienpräsenz, berichterstattung, krisenkommunikation, places stories,
       pitches journalists, gets press, pr agentur, pr agency, media outreach, press relations, press work`,
     weakTerms: 'communications, media, medien, news',
-    problemTerms: `schlagzeilen, shitstorm, headlines, newspaper, zeitung, journalists write, journalists,
-      journalisten, coverage, featured, bad press`,
+    problemTerms: `schlagzeilen, shitstorm, headlines, newspaper, zeitung, journalists write, journalists, journalisten,
+      bad press`,
   },
   internalCommunication: {
     en: 'internal communication',

@@ -21,6 +21,7 @@ describe('intent', () => {
     'I want to give up cigarettes',
     'I freeze whenever I have to present to a big audience',
     'Half the sockets in the kitchen are dead',
+    'Our AWS bill is huge',
     'call center',
     'record label',
     'Wen kenne ich in Köln',

@@ -40,6 +40,8 @@ export const THIRD_PARTY_SUBJECTS = definePhrases(`
 
 export const OWNER_SUBJECTS = definePhrases('i, we, ich, wir');
 
+export const OWNER_OPENERS = definePhrases('we, our, my, wir, unser, unsere, mein, meine');
+
 export const FOLLOW_UP_OPENERS = definePhrases(`
   and, or, what|how about, and what|how about, same for, only, but, also, und, oder, nur, aber, auch, was ist mit
   und was ist mit, wie ist es mit, wie wäre es mit, wie sieht es aus mit`);

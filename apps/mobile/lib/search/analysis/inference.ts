@@ -1,8 +1,8 @@
-import type { Word } from '../analysis/words';
 import { getLexicon } from '../taxonomy/lexicon';
 import type { Concept } from '../taxonomy/types';
+import type { Word } from './words';
 
-export type InferredConcept = {
+type InferredConcept = {
   concept: Concept;
   /** The sum over the words that point to the concept. A specific term alone gives 1. */
   evidence: number;
