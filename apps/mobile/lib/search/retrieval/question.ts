@@ -66,7 +66,7 @@ function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
   const isName = (word: Word): boolean => word.key.length > 2 && wordIndex.getPostings('name', word).size > 0;
   const contentWords = words.filter((word) => word.functionClass === undefined || (words.length <= 2 && isName(word)));
   const isWhole = (word: Word): boolean =>
-    countPostings(wordIndex, word) > 0 || getLexicon().everydayKeys.has(word.key);
+    countPostings(wordIndex, word) > 0 || getLexicon().everydayStems.has(word.stem);
   return removeDuplicates(contentWords.flatMap((word) => (isWhole(word) ? word : listParts(word))));
 }
 

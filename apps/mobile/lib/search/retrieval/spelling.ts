@@ -14,7 +14,7 @@ export function isUnknown(wordIndex: WordIndex, word: Word): boolean {
     !word.nameType &&
     word.terms.length === 0 &&
     !getLexicon().stemsByKey.has(word.key) &&
-    !getLexicon().everydayKeys.has(word.key) &&
+    !getLexicon().everydayStems.has(word.stem) &&
     countPostings(wordIndex, word) === 0 &&
     (word.parts.length === 0 || word.parts.some((part) => isUnknown(wordIndex, part)))
   );

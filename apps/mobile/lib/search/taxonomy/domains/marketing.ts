@@ -148,6 +148,6 @@ export const MARKETING: Domain = {
     related: ['strategy'],
     terms: `price strategy, monetisation, monetization, preisstrategie, preismodell, raise prices, price model,
       preise erhöhen, preiskalkulation`,
-    problemTerms: 'undercharging, prices, preise, price right, stundensatz, day rate',
+    problemTerms: 'undercharging, prices, preise, price right, stundensatz, day rate, charge',
   },
 };

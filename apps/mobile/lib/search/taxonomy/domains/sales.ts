@@ -10,7 +10,7 @@ export const SALES: Domain = {
       enterprise sales, closing deals, key account, vertriebler, vertriebsleiter, handelsvertreter, außendienst,
       vertriebsaufbau, sales process, sales pipeline, sales strategy, salespeople, sales agent, closes deals,
       builds sales teams, vertriebsprofi, sales leader, sales consulting, sales leadership`,
-    weakTerms: 'selling, verkauf, verkäufer',
+    weakTerms: 'verkäufer',
     problemTerms: 'close deals, sell better, first salesperson',
   },
   leadGeneration: {
