@@ -32,6 +32,8 @@ it.each([
   ['a family location', 'Whose family is in Lagos?', 'Omar Haddad'],
   ['a need with a destination', 'I am moving to Berlin and need a tax advisor', 'Lena Kraus'],
   ['a name', 'What does Lena do?', 'Lena Kraus'],
+  ['a name and a field', "What's Lena's email?", 'Lena Kraus'],
+  ['a name with a possessive s', 'Wie ist Idas Nummer?', 'Ida Brandt'],
   ['a misspelled company', 'Who works at Parselnest?', 'Mateo Quiroga'],
   ['a misspelled profession', 'Who is a fysiotherapist?', 'Mateo Quiroga'],
   ['a remembered detail', 'The woman with the yellow bow tie', 'Ida Brandt'],
@@ -67,6 +69,18 @@ it('answers a question from an offer that only has the cues of a concept', () =>
 
 it('answers who is looking for something with the seekers only', () => {
   expect(findAnswers('Who is looking for a designer?', 'seek')).toEqual(['Lena Kraus']);
+});
+
+it('answers who is looking for something broad with the seekers of its kinds', () => {
+  const index = buildIndex([buildEntry({ name: 'Mia Roth', seeks: ['raising a pre-seed for her climate startup'] })]);
+
+  const [candidate] = index.retrieveCandidates({
+    question: 'who is looking for money',
+    searchTerms: [],
+    needKind: 'seek',
+  });
+
+  expect(candidate?.score).toBeGreaterThanOrEqual(0.5);
 });
 
 it('finds a contact through a search term', () => {

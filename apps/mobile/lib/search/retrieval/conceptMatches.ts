@@ -21,6 +21,8 @@ const SEARCH_TERM_WEIGHT = 0.9;
 const SUPERSEDED_ROLE_WEIGHT = 0.9;
 /** The evidence from which an inferred concept gives answers. A request has to point to it with two words. */
 const MIN_EVIDENCE = { problem: 0.6, request: 1, recollection: Infinity };
+/** "Who is looking for money?" asks for a whole group of needs, so one broad cue is enough. */
+const MIN_SEEKER_EVIDENCE = 0.4;
 /** An inferred concept with a smaller share of the strongest one's evidence gives candidates only. */
 const MIN_EVIDENCE_SHARE = 0.55;
 /** Below the score of a concept that the question names. */
@@ -48,11 +50,17 @@ function namesJob({ form, meaning }: Question): boolean {
   return isJobConcept(main.concept) || meaning.serviceTypes.length > 0;
 }
 
+function getMinEvidence(question: Question): number {
+  if (namesJob(question)) return Infinity;
+  const isBroadSeek = question.needKind === 'seek' && findMainConcept(question.meaning) === undefined;
+  return isBroadSeek ? MIN_SEEKER_EVIDENCE : MIN_EVIDENCE[question.form];
+}
+
 function listInferredReadings(question: Question): Reading[] {
-  const { meaning, form, words, termWords } = question;
+  const { meaning, words, termWords } = question;
   const inferred = inferConcepts([...words, ...termWords]);
   const maxEvidence = inferred[0]?.evidence ?? 1;
-  const minEvidence = namesJob(question) ? Infinity : Math.max(MIN_EVIDENCE[form], maxEvidence * MIN_EVIDENCE_SHARE);
+  const minEvidence = Math.max(getMinEvidence(question), maxEvidence * MIN_EVIDENCE_SHARE);
   // A concept that the question names keeps its qualifier and service type.
   const named = meaning.concepts.filter(({ weight }) => weight === WEIGHT.primary).map(({ concept }) => concept);
   return inferred

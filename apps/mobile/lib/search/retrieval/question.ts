@@ -6,7 +6,7 @@ import { analyzeWord, analyzeWords, listParts, type Word } from '../analysis/wor
 import { removeDuplicates } from '../collections';
 import { isJobConcept } from '../taxonomy/concepts';
 import { getLexicon } from '../taxonomy/lexicon';
-import { correctSpelling, isUnknown } from './spelling';
+import { correctSpelling, isEverydayWord, isUnknown } from './spelling';
 import { findSynonyms, NO_SYNONYMS, type Synonyms } from './synonyms';
 import { countPostings, type Field, type WordIndex } from './wordIndex';
 
@@ -61,12 +61,32 @@ function findPlace(wordIndex: WordIndex, words: readonly Word[], question: strin
   return words.find(isCity) ?? words.find(isContactPlace) ?? words.find(isUnlistedPlace);
 }
 
+/** In "what is Sarah's email?", only the name identifies the contact. */
+function removeFieldWords(wordIndex: WordIndex, words: readonly Word[]): readonly Word[] {
+  const others = words.filter(({ key }) => !getLexicon().fieldWords.has(key));
+  const subjects = others.filter(({ isSubject }) => isSubject);
+  const isAboutName = subjects.length > 0 && subjects.every((word) => wordIndex.getPostings('name', word).size > 0);
+  return isAboutName ? others : words;
+}
+
+/** A name with a possessive s, as German and hasty English write it: "Sarahs". */
+function resolvePossessive(wordIndex: WordIndex, word: Word): Word {
+  if (
+    !word.isSubject ||
+    !word.key.endsWith('s') ||
+    word.terms.length > 0 ||
+    wordIndex.getPostings('name', word).size > 0
+  )
+    return word;
+  const name = analyzeWord(word.key.slice(0, -1));
+  return wordIndex.getPostings('name', name).size > 0 ? name : word;
+}
+
 /** A compound that no contact has and no word list knows is looked up by its parts. */
 function listLookupWords(wordIndex: WordIndex, words: readonly Word[]): Word[] {
   const isName = (word: Word): boolean => word.key.length > 2 && wordIndex.getPostings('name', word).size > 0;
   const contentWords = words.filter((word) => word.functionClass === undefined || (words.length <= 2 && isName(word)));
-  const isWhole = (word: Word): boolean =>
-    countPostings(wordIndex, word) > 0 || getLexicon().everydayStems.has(word.stem);
+  const isWhole = (word: Word): boolean => countPostings(wordIndex, word) > 0 || isEverydayWord(word);
   return removeDuplicates(contentWords.flatMap((word) => (isWhole(word) ? word : listParts(word))));
 }
 
@@ -109,7 +129,10 @@ function isDestination(place: Word, words: readonly Word[], meaning: Meaning): b
 
 export function parseQuestion(wordIndex: WordIndex, { question, searchTerms, needKind }: RetrievalRequest): Question {
   const { familyWords, recollectionWords } = getLexicon();
-  const words = correctSpelling(wordIndex, analyzeWords(question).slice(0, MAX_WORD_COUNT));
+  const typedWords = analyzeWords(question)
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => resolvePossessive(wordIndex, word));
+  const words = correctSpelling(wordIndex, removeFieldWords(wordIndex, typedWords));
   const meaning = analyzeMeaning(words, 'seek');
   const form = classifyQuestion(words, meaning);
   // In a description, a place is one more detail: where they met, or where the person went.

@@ -8,13 +8,19 @@ const MIN_CORRECTED_LENGTH = 5;
 const MAX_SUBJECT_COUNT_FOR_SHORT_CORRECTIONS = 3;
 const MIN_LONG_WORD_LENGTH = 9;
 
+/** A cue or synonym, or its plural. Comparing stems would accept "cattering" as a form of "cat". */
+export function isEverydayWord({ key }: Word): boolean {
+  const { everydayKeys } = getLexicon();
+  return everydayKeys.has(key) || everydayKeys.has(key.replace(/s$/, ''));
+}
+
 export function isUnknown(wordIndex: WordIndex, word: Word): boolean {
   return (
     word.isSubject &&
     !word.nameType &&
     word.terms.length === 0 &&
     !getLexicon().stemsByKey.has(word.key) &&
-    !getLexicon().everydayStems.has(word.stem) &&
+    !isEverydayWord(word) &&
     countPostings(wordIndex, word) === 0 &&
     (word.parts.length === 0 || word.parts.some((part) => isUnknown(wordIndex, part)))
   );

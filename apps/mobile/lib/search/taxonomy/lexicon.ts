@@ -21,8 +21,8 @@ export type Lexicon = WordLists & {
   dictionary: Dictionary;
   /** How strongly a word points to each concept, by its stem. */
   associations: Map<string, Map<Concept, number>>;
-  /** Stems of the cues and synonyms, which are spelled correctly even if no contact uses them. */
-  everydayStems: Set<string>;
+  /** Keys of the cues and synonyms, which are spelled correctly even if no contact uses them. */
+  everydayKeys: Set<string>;
 };
 
 const ASSOCIATION = { term: 1, cue: 0.9, partOfTerm: 0.4 };
@@ -33,9 +33,9 @@ function associateStem({ associations }: Lexicon, stem: string, concept: Concept
 }
 
 function addCues(lexicon: Lexicon, concept: Concept, cues: string): void {
-  for (const stem of parseKeys(cues).map(stemWord)) {
-    lexicon.everydayStems.add(stem);
-    associateStem(lexicon, stem, concept, ASSOCIATION.cue);
+  for (const key of parseKeys(cues)) {
+    lexicon.everydayKeys.add(key);
+    associateStem(lexicon, stemWord(key), concept, ASSOCIATION.cue);
   }
 }
 
@@ -76,7 +76,7 @@ function* compileLexicon(): Generator<void, Lexicon> {
     termStems: new Set(),
     dictionary: createDictionary(),
     associations: new Map(),
-    everydayStems: new Set(wordLists.synonyms.keys()),
+    everydayKeys: new Set([...wordLists.synonyms.values()].flat()),
   };
   const definitions = DOMAINS.flatMap((domain) => Object.entries(domain));
   for (const [id, definition] of definitions) lexicon.concepts.set(id, createConcept(id, definition));

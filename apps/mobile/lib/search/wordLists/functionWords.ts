@@ -96,5 +96,9 @@ export const REQUEST_OPENERS = `who whom whose which do does is are any anyone a
 export const VISIT_WORDS = `coffee drink drinks beer lunch dinner breakfast trip conference flying travelling traveling
   meet catch lives based treffen besuchen wohnt kaffee bier essen mittagessen abendessen reise konferenz fliege fahre`;
 
+/** Beside a name, these ask for a field of that contact: "what is Sarah's email?" */
+export const FIELD_WORDS = `email mail e phone number mobile address birthday details whats nummer telefonnummer handynummer
+  adresse mailadresse geburtstag kontaktdaten`;
+
 /** Mark a question about where a contact's family is. */
 export const FAMILY_WORDS = `family parents relatives roots mother father familie eltern verwandte verwandtschaft`;

@@ -3,6 +3,7 @@ import { stemWord } from '../analysis/stemming';
 import { getOrCreate } from '../collections';
 import {
   FAMILY_WORDS,
+  FIELD_WORDS,
   FUNCTION_WORDS,
   GENERIC_WORDS,
   PARTICLES,
@@ -21,6 +22,7 @@ export type WordLists = {
   recollectionWords: Set<string>;
   requestOpeners: Set<string>;
   familyWords: Set<string>;
+  fieldWords: Set<string>;
   visitWords: Set<string>;
   genericStems: Set<string>;
   /** The keys that a word in a description also finds, by its stem. */
@@ -78,6 +80,7 @@ export function* compileWordLists(): Generator<void, WordLists> {
     recollectionWords: new Set(parseKeys(RECOLLECTION_WORDS)),
     requestOpeners: new Set(parseKeys(REQUEST_OPENERS)),
     familyWords: new Set(parseKeys(FAMILY_WORDS)),
+    fieldWords: new Set(parseKeys(FIELD_WORDS)),
     visitWords: new Set(parseKeys(VISIT_WORDS)),
     genericStems,
     synonyms,
