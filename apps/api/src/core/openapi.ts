@@ -12,8 +12,9 @@ function describeRequestBody(contract: RouteContract): NonNullable<RouteConfig['
   return { required: true, content: Object.fromEntries(requestMediaTypes.map((type) => [type, BINARY_CONTENT])) };
 }
 
-function describeSuccess({ response, responseMediaType }: RouteContract): RouteConfig['responses'] {
-  if (response) return { 200: { description: 'Success', content: { 'application/json': { schema: response } } } };
+function describeSuccess({ response, documentedResponse, responseMediaType }: RouteContract): RouteConfig['responses'] {
+  const schema = response ?? documentedResponse;
+  if (schema) return { 200: { description: 'Success', content: { 'application/json': { schema } } } };
   if (responseMediaType) return { 200: { description: 'Success', content: { [responseMediaType]: BINARY_CONTENT } } };
   return { 204: { description: 'Success' } };
 }

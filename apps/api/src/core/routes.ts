@@ -26,6 +26,8 @@ export interface RouteContract {
   response?: z.ZodType;
   /** Media type of a response that the handler writes itself. */
   responseMediaType?: string;
+  /** Schema of the JSON that the handler writes itself. */
+  documentedResponse?: z.ZodType;
 }
 
 interface RouteInput<Contract extends RouteContract> {

@@ -29,8 +29,11 @@ export const syncRoutes = [
       path: '/sync/changes',
       access: 'owner',
       query: pullQuerySchema,
-      response: syncPageSchema,
+      responseMediaType: 'application/json',
+      documentedResponse: syncPageSchema,
     },
-    ({ ownerId, query }, { database }: Dependencies) => pullChanges(database, ownerId, query),
+    async ({ ownerId, query, response }, { database }: Dependencies) => {
+      response.type('json').send(await pullChanges(database, ownerId, query));
+    },
   ),
 ];
