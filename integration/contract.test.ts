@@ -25,7 +25,7 @@ describe.each([
   ['the real server', realServer],
 ])('%s', (_name, server) => {
   const lena = buildContact();
-  const deleteLena = { action: 'delete', type: 'contact', id: lena.id };
+  const contactDeletion = { action: 'delete', type: 'contact', id: lena.id };
   let api;
   let email;
 
@@ -41,17 +41,22 @@ describe.each([
     return { action: 'update', type: 'contact', id: lena.id, fields };
   }
 
-  beforeEach(async () => {
+  async function signIn() {
     const transport = new Transport({
       baseUrl: server.apiBaseUrl,
       httpAdapter: server.httpAdapter,
       onUnauthorized() {},
     });
-    api = createApiClient(transport);
-    email = `${randomUUID()}@example.com`;
-    await api.requestMagicLink({ email, locale: 'en' });
+    const client = createApiClient(transport);
+    await client.requestMagicLink({ email, locale: 'en' });
     const { code } = await server.readSignInMail(email);
-    transport.setToken((await api.redeemMagicLink({ email, code })).token);
+    transport.setToken((await client.redeemMagicLink({ email, code })).token);
+    return client;
+  }
+
+  beforeEach(async () => {
+    email = `${randomUUID()}@example.com`;
+    api = await signIn();
     await pushChange(EARLY, buildCreateOperation('contact', lena));
   });
 
@@ -71,6 +76,28 @@ describe.each([
     await api.createOwnCard(OWN_CARD);
 
     expect(await api.getAccount()).toMatchObject({ hasOwnCard: true, displayName: OWN_CARD.name });
+  });
+
+  it('returns the existing own card when it is created again', async () => {
+    const card = await api.createOwnCard(OWN_CARD);
+
+    expect(await api.createOwnCard({ ...OWN_CARD, name: 'Mara Berg' })).toEqual(card);
+  });
+
+  it('renames the account with its own card', async () => {
+    const { id, updatedAt } = await api.createOwnCard(OWN_CARD);
+
+    await pushChange(updatedAt, { action: 'update', type: 'ownCard', id, fields: { name: 'Mara Berg' } });
+
+    expect(await api.getAccount()).toMatchObject({ displayName: 'Mara Berg' });
+  });
+
+  it('ends the sessions of other phones with the account', async () => {
+    const otherApi = await signIn();
+
+    await api.deleteAccount();
+
+    await expect(otherApi.getAccount()).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
   it('syncs a replaced link', async () => {
@@ -113,7 +140,7 @@ describe.each([
   });
 
   it('rejects an edit of a deleted record', async () => {
-    await pushChange(MIDDLE, deleteLena);
+    await pushChange(MIDDLE, contactDeletion);
 
     expect(await pushChange(LATE, buildEdit({ homeCity: 'Graz' }))).toMatchObject({ code: 'deleted' });
   });
@@ -123,10 +150,20 @@ describe.each([
     await pushChange(EARLY, buildCreateOperation('note', note));
     const { cursor } = await api.pullChanges(undefined);
 
-    await pushChange(MIDDLE, deleteLena);
+    await pushChange(MIDDLE, contactDeletion);
 
     const { deletions } = await api.pullChanges(cursor);
     expect(deletions.map(({ id }) => id).sort()).toEqual([lena.id, note.id].sort());
+  });
+
+  it('removes a deleted contact from assistant results', async () => {
+    const results = [{ contactId: lena.id, reason: null, sentenceId: null, matchedWords: [] }];
+    const fields = { role: 'assistant', text: 'One person could help.', results, createdAt: EARLY };
+    await pushChange(EARLY, { action: 'create', type: 'message', id: randomUUID(), fields });
+
+    await pushChange(MIDDLE, contactDeletion);
+
+    expect(await pullRecords('message')).toMatchObject([{ results: [] }]);
   });
 
   it('keeps a dismissed suggestion dismissed', async () => {
@@ -163,8 +200,16 @@ describe.each([
       expect([...new Uint8Array(await api.downloadImage(address)).slice(0, 2)]).toEqual([0xff, 0xd8]);
     });
 
+    it('serves no image of a deleted contact', async () => {
+      await uploadImage();
+
+      await pushChange(LATE, contactDeletion);
+
+      await expect(api.downloadImage(address)).rejects.toMatchObject({ code: 'deleted' });
+    });
+
     it('refuses an image for a deleted contact', async () => {
-      await pushChange(LATE, deleteLena);
+      await pushChange(LATE, contactDeletion);
 
       await expect(uploadImage()).rejects.toMatchObject({ code: 'deleted' });
     });

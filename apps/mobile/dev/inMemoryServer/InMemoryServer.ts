@@ -13,6 +13,11 @@ type RouteHandler = (request: MemoryRequest) => unknown;
 
 export const SIGN_IN_CODE = '246810';
 
+function getAccount({ account, records }: Owner): Account {
+  const card = records.getFields('ownCard', account.id);
+  return card ? { ...account, displayName: String(card.name), hasOwnCard: true } : account;
+}
+
 /** Answers the routes that the app calls, for tests that run without PostgreSQL. */
 export class InMemoryServer {
   readonly httpAdapter = createHttpAdapter(async (request) => this.handleRequest(request));
@@ -33,7 +38,7 @@ export class InMemoryServer {
     const owner = this.ownersByEmail.get(email) ?? this.createOwner(email);
     const token = this.generateId();
     this.ownersByToken.set(token, owner);
-    return { token, account: owner.account };
+    return { token, account: getAccount(owner) };
   }
 
   expireSessions(): void {
@@ -44,10 +49,10 @@ export class InMemoryServer {
     return this.authenticate(token).records;
   }
 
-  createOwnCard(token: string, fields: OwnCardFields): object {
+  createOwnCard(token: string, fields: OwnCardFields): object | undefined {
     const owner = this.authenticate(token);
-    owner.account = { ...owner.account, displayName: fields.name, hasOwnCard: true };
-    return this.writeOwnCard(owner, { ...fields, passSerial: this.generateId() });
+    const existingCard = owner.records.getRecord('ownCard', owner.account.id);
+    return existingCard ?? this.writeOwnCard(owner, { ...fields, passSerial: this.generateId() });
   }
 
   /** Handles `request` without its override, so that an override can wrap the route. */
@@ -76,12 +81,12 @@ export class InMemoryServer {
       case 'POST /auth/logout':
         return void this.ownersByToken.delete(token);
       case 'GET /account':
-        return owner.account;
+        return getAccount(owner);
       case 'PATCH /account':
-        return (owner.account = { ...owner.account, ...(request.body as Partial<Account>) });
+        owner.account = { ...owner.account, ...(request.body as Partial<Account>) };
+        return getAccount(owner);
       case 'DELETE /account':
-        this.ownersByEmail.delete(owner.account.email);
-        return void this.ownersByToken.delete(token);
+        return void this.ownersByEmail.delete(owner.account.email);
       case 'POST /own-card':
         return this.createOwnCard(token, request.body as OwnCardFields);
       case 'POST /own-card/link':
@@ -102,7 +107,7 @@ export class InMemoryServer {
     if (!method) throw new Refusal(503, 'unavailable');
 
     const contact = records.getFields('contact', contactId);
-    if (method === 'PUT' && contact === null) throw new Refusal(410, 'deleted');
+    if (contact === null) throw new Refusal(410, 'deleted');
     if (method === 'PUT' && contact) return void images.set(fileName, body);
     if (!contact || !images.has(fileName)) throw new Refusal(404, 'not_found');
     return images.get(fileName);
@@ -114,10 +119,9 @@ export class InMemoryServer {
     return this.createSession(pendingEmail);
   }
 
-  private writeOwnCard({ account, records }: Owner, fields: object): object {
-    const updatedAt = new Date().toISOString();
-    records.writeRecord('ownCard', account.id, { ...fields, slug: this.generateId().slice(0, 8) }, updatedAt);
-    return { ...records.getFields('ownCard', account.id), id: account.id, updatedAt };
+  private writeOwnCard({ account, records }: Owner, fields: object): object | undefined {
+    records.writeRecord('ownCard', account.id, { ...fields, slug: this.generateId().slice(0, 8) });
+    return records.getRecord('ownCard', account.id);
   }
 
   private createOwner(email: string): Owner {
@@ -137,7 +141,7 @@ export class InMemoryServer {
 
   private authenticate(token: string): Owner {
     const owner = this.ownersByToken.get(token);
-    if (!owner) throw new Refusal(401, 'unauthorized');
+    if (!owner || this.ownersByEmail.get(owner.account.email) !== owner) throw new Refusal(401, 'unauthorized');
     return owner;
   }
 }

@@ -28,6 +28,10 @@ function isEditAccepted(entry: Entry, name: string, value: unknown, time: string
   return time >= (entry.fieldTimes[name] ?? '');
 }
 
+function convertToRecord({ id, fields, fieldTimes }: Entry): object {
+  return { ...fields, id, updatedAt: Object.values(fieldTimes).sort().at(-1) };
+}
+
 /** One account's records, under the real server's sync rules. */
 export class RecordLog {
   private entries = new Map<string, Entry>();
@@ -36,6 +40,11 @@ export class RecordLog {
 
   getFields(type: RecordType, id: string): Entry['fields'] | undefined {
     return this.entries.get(`${type}/${id}`)?.fields;
+  }
+
+  getRecord(type: RecordType, id: string): object | undefined {
+    const entry = this.entries.get(`${type}/${id}`);
+    return entry?.fields ? convertToRecord(entry) : undefined;
   }
 
   /** Writes fields without conflict resolution, as the routes that the server owns do. */
@@ -62,9 +71,7 @@ export class RecordLog {
     const pageEntries = newEntries.slice(0, pageSize);
 
     function listRecords(type: RecordType): object[] {
-      return pageEntries
-        .filter((entry) => entry.type === type && entry.fields)
-        .map(({ id, fields, fieldTimes }) => ({ ...fields, id, updatedAt: Object.values(fieldTimes).sort().at(-1) }));
+      return pageEntries.filter((entry) => entry.type === type && entry.fields).map(convertToRecord);
     }
 
     return {
@@ -126,7 +133,15 @@ export class RecordLog {
     if (type !== 'contact') return;
     for (const entry of [...this.entries.values()]) {
       if (listContactIds(entry.fields).includes(id)) this.deleteEntry(entry);
+      else this.removeResult(entry, id);
     }
+  }
+
+  private removeResult(entry: Entry, contactId: string): void {
+    const results = (entry.fields?.results ?? []) as { contactId: string }[];
+    const keptResults = results.filter((result) => result.contactId !== contactId);
+    if (keptResults.length < results.length)
+      this.putEntry({ ...entry, fields: { ...entry.fields, results: keptResults } });
   }
 
   private putEntry(entry: Omit<Entry, 'revision'>): void {
