@@ -11,7 +11,7 @@ export default defineConfig(
   js.configs.recommended,
   typescriptEslint.configs.strict,
   {
-    files: ['src/**/*.ts', 'dev/**/*.ts', 'scripts/**/*.ts', 'benchmark/**/*.ts'],
+    files: ['src/**/*.ts', 'dev/**/*.ts', 'scripts/**/*.ts'],
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },

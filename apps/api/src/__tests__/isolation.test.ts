@@ -41,18 +41,18 @@ const imagePath = `/contacts/${contact.id}/images/${contact.fields.cardImagePath
 await owner.client.put(imagePath).type('jpeg').send(JPEG).expect(204);
 
 const ownerIds = { ...network, cardSubmission: { id: submissionId } };
-const toBody = ({ id, fields }) => ({ id, ...fields });
+const buildBody = ({ id, fields }) => ({ id, ...fields });
 
 /** A valid body, aimed at the owner's records where it can be, and the status that another account must get. */
 const REQUESTS_WITH_BODY = {
   pushChanges: [{ changes: Object.values(network).map((record) => buildChange([buildDeletion(record)], LATER)) }, 200],
-  createContact: [toBody(contact), 200],
-  createNote: [toBody(note), 404],
-  createNeed: [toBody(need), 404],
-  createTask: [toBody(task), 404],
-  createIntroSuggestion: [toBody(introSuggestion), 404],
-  createMessage: [toBody(message), 200],
-  createFeedback: [toBody(feedback), 200],
+  createContact: [buildBody(contact), 200],
+  createNote: [buildBody(note), 404],
+  createNeed: [buildBody(need), 404],
+  createTask: [buildBody(task), 404],
+  createIntroSuggestion: [buildBody(introSuggestion), 404],
+  createMessage: [buildBody(message), 200],
+  createFeedback: [buildBody(feedback), 200],
   updateContact: [{ name: 'Changed' }, 404],
   updateNote: [{ text: 'Changed' }, 404],
   updateNeed: [{ active: false }, 404],

@@ -10,24 +10,32 @@ const { user, contact, feedback } = await signInWithNetwork(server);
 const OVERSIZED_BODY = { padding: 'x'.repeat(2 * 1024 * 1024) };
 
 const FIELD_LIMITS = [
-  { field: 'text', limit: 10_000, build: (size) => buildNoteCreation(contact.id, { text: 'ü'.repeat(size) }) },
+  { field: 'text', limit: 10_000, buildOperation: (size) => buildNoteCreation(contact.id, { text: 'ü'.repeat(size) }) },
   {
     field: 'sent',
     limit: 10_000,
-    build: (size) => ({ ...feedback, fields: { ...feedback.fields, sent: 'ü'.repeat(size) } }),
+    buildOperation: (size) => ({ ...feedback, fields: { ...feedback.fields, sent: 'ü'.repeat(size) } }),
   },
-  { field: 'name', limit: 300, build: (size) => buildContactCreation({ name: 'ü'.repeat(size) }) },
-  { field: 'title', limit: 300, build: (size) => buildTaskCreation(contact.id, { title: 'ü'.repeat(size) }) },
-  { field: 'phones', limit: 50, build: (size) => buildContactCreation({ phones: Array(size).fill('030 555') }) },
-  { field: 'emails', limit: 50, build: (size) => buildContactCreation({ emails: Array(size).fill('a@example.com') }) },
+  { field: 'name', limit: 300, buildOperation: (size) => buildContactCreation({ name: 'ü'.repeat(size) }) },
+  { field: 'title', limit: 300, buildOperation: (size) => buildTaskCreation(contact.id, { title: 'ü'.repeat(size) }) },
+  {
+    field: 'phones',
+    limit: 50,
+    buildOperation: (size) => buildContactCreation({ phones: Array(size).fill('030 555') }),
+  },
+  {
+    field: 'emails',
+    limit: 50,
+    buildOperation: (size) => buildContactCreation({ emails: Array(size).fill('a@example.com') }),
+  },
 ];
 
-it.each(FIELD_LIMITS)('accepts $field at its limit of $limit', async ({ limit, build }) => {
-  expect(await pushChange(user, [build(limit)])).toBeNull();
+it.each(FIELD_LIMITS)('accepts $field at its limit of $limit', async ({ limit, buildOperation }) => {
+  expect(await pushChange(user, [buildOperation(limit)])).toBeNull();
 });
 
-it.each(FIELD_LIMITS)('names $field and $limit past the limit', async ({ field, limit, build }) => {
-  const rejection = await pushChange(user, [build(limit + 1)]);
+it.each(FIELD_LIMITS)('names $field and $limit past the limit', async ({ field, limit, buildOperation }) => {
+  const rejection = await pushChange(user, [buildOperation(limit + 1)]);
 
   expect(rejection?.message).toMatch(new RegExp(`${field}: .*${limit}`));
 });

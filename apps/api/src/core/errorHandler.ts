@@ -11,7 +11,7 @@ interface ExpressError {
   limit?: number;
 }
 
-export function toHttpError(error: unknown): HttpError {
+export function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (isDatabaseUnavailable(error)) return new HttpError('unavailable', 'The database is unavailable; retry later');
 
@@ -25,7 +25,7 @@ export function toHttpError(error: unknown): HttpError {
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express identifies an error handler by its arity.
   return (error: unknown, _request, response, _next) => {
-    const { status, code, message, field } = toHttpError(error);
+    const { status, code, message, field } = convertToHttpError(error);
     if (status >= 500) logger.error({ err: error }, 'Request failed');
 
     if (response.headersSent) {

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 
-import { toHttpError } from './errorHandler';
+import { convertToHttpError } from './errorHandler';
 import { LIMITS, type Locale, localeSchema } from './fields';
 import { loadTemplate } from './templates';
 
@@ -45,7 +45,7 @@ export function handlePageErrors(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
 
-    const { status, code } = toHttpError(error);
+    const { status, code } = convertToHttpError(error);
     if (status >= 500) logger.error({ err: error }, 'Page request failed');
 
     const locale = selectLocale(request);

@@ -21,7 +21,7 @@ export interface AiProviderSettings {
 export class InvalidOutputError extends Error {}
 
 /** The provider refused or failed the request. `code` is logged, so it holds no text of the provider's. */
-class ProviderError extends Error {
+class CompletionError extends Error {
   constructor(readonly code: string) {
     super(`The AI provider failed with ${code}`);
   }
@@ -44,11 +44,11 @@ const completionSchema = z.object({
     .optional(),
 });
 
-function readAnswer(body: unknown): string {
+function readCompletionText(body: unknown): string {
   const completion = completionSchema.safeParse(body).data;
   const choice = completion?.choices?.[0];
-  if (completion?.error || !choice) throw new ProviderError('no_completion');
-  if (choice.message.refusal) throw new ProviderError('refusal');
+  if (completion?.error || !choice) throw new CompletionError('no_completion');
+  if (choice.message.refusal) throw new CompletionError('refusal');
   if (choice.finish_reason === 'length') throw new InvalidOutputError('The answer was truncated');
 
   const content = choice.message.content ?? '';
@@ -77,9 +77,9 @@ export function createAiProvider({ baseUrl, model, key }: AiProviderSettings): A
       const response = await fetch(url, { method: 'POST', headers, body, signal, redirect: 'error' });
       if (!response.ok) {
         await response.body?.cancel();
-        throw new ProviderError(`http_${response.status}`);
+        throw new CompletionError(`http_${response.status}`);
       }
-      return parseAnswer(readAnswer(await response.json()));
+      return parseAnswer(readCompletionText(await response.json()));
     },
   };
 }

@@ -10,7 +10,7 @@ import { buildVCard } from '../card/vcard';
 import { getImageKey } from '../images/keys';
 import { images } from '../images/tables';
 import { listRecords } from '../records/repository';
-import { type RecordType, recordTypeSchema, type StoredRecord } from '../records/schemas';
+import { RECORD_TYPES, type RecordType, type StoredRecord } from '../records/schemas';
 
 /** Small enough that serializing one page does not delay other requests. */
 const PAGE_SIZE = 1000;
@@ -64,7 +64,7 @@ export async function exportArchive({ database, fileStore }: Dependencies, owner
 
   const imageRows = await readSnapshot(database, async (transaction) => {
     zipFile.addBuffer(Buffer.from(JSON.stringify(await getAccount(transaction, ownerId), null, 2)), 'account.json');
-    for (const type of recordTypeSchema.options) {
+    for (const type of RECORD_TYPES) {
       zipFile.addReadStream(Readable.from(await serializeRecords(transaction, ownerId, type)), `records/${type}.json`);
     }
     return transaction.select().from(images).where(eq(images.ownerId, ownerId));

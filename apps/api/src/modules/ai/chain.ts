@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseEnvironment } from '../../core/config';
+import { type Environment, parseEnvironment } from '../../core/config';
 import { StartupError } from '../../core/startup';
 import { createAiProvider } from '../../gateways/aiProvider';
 import type { AiRoute } from './aiRoute';
@@ -28,7 +28,7 @@ const PROVIDERS = [
 ] as const;
 
 /** Returns the routes in the order in which they are tried: each configured provider, then the built-in route. */
-export function createAiChain(environment: Record<string, string | undefined>): AiRoute[] {
+export function createAiChain(environment: Environment): AiRoute[] {
   const variables = parseEnvironment(aiEnvironmentSchema, environment);
 
   const providerRoutes = PROVIDERS.flatMap(({ name, prefix }) => {

@@ -12,18 +12,21 @@ export function getReferenceKey({ type, id }: Reference): string {
   return `${type} ${id}`;
 }
 
-function toReferences(type: RecordType, values: unknown[]): Reference[] {
+function buildReferences(type: RecordType, values: unknown[]): Reference[] {
   return values.filter((value) => typeof value === 'string').map((id) => ({ type, id }));
 }
 
 /** The contacts whose deletion also deletes the record with these fields. */
 export function getParentContacts(fields: Fields): Reference[] {
-  return toReferences('contact', [fields.contactId, fields.firstContactId, fields.secondContactId]);
+  return buildReferences('contact', [fields.contactId, fields.firstContactId, fields.secondContactId]);
 }
 
 /** The notes and needs that these fields point to. The record outlives them. */
 export function getSourceRecords(fields: Fields): Reference[] {
-  return [...toReferences('note', [fields.noteId]), ...toReferences('need', [fields.seekNeedId, fields.offerNeedId])];
+  return [
+    ...buildReferences('note', [fields.noteId]),
+    ...buildReferences('need', [fields.seekNeedId, fields.offerNeedId]),
+  ];
 }
 
 /** Every record that decides the outcome of `operation`. */
@@ -36,6 +39,6 @@ export function getReferences(operation: Operation): Reference[] {
     operation,
     ...getParentContacts(operation.fields),
     ...getSourceRecords(operation.fields),
-    ...toReferences('contact', resultContactIds ?? []),
+    ...buildReferences('contact', resultContactIds ?? []),
   ];
 }

@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { buildChange, buildContactCreation } from '../../../../test/builders';
 import { createPopulatedAccount } from '../../../../test/populatedAccount';
 import { startTestServer } from '../../../../test/testServer';
-import { recordTypeSchema } from '../../records/schemas';
+import { RECORD_TYPES } from '../../records/schemas';
 
 const server = await startTestServer();
 
@@ -44,7 +44,7 @@ describe('GET /account/export/archive', () => {
 
     const files = await downloadArchive(owner);
 
-    for (const type of recordTypeSchema.options) {
+    for (const type of RECORD_TYPES) {
       expect(records[type]).not.toEqual([]);
       expect(new Set(readJson(files, `records/${type}.json`))).toEqual(new Set(records[type]));
     }

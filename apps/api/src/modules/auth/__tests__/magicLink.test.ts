@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 const requestMail = (address = email) => server.client.post('/auth/magic').send({ email: address, locale: 'de' });
-const redeem = (body: object) => server.client.post('/auth/magic/redeem').send(body);
+const requestSession = (body: object) => server.client.post('/auth/magic/redeem').send(body);
 
 async function requestSecrets() {
   await requestMail().expect(204);
@@ -23,7 +23,7 @@ async function requestSecrets() {
 }
 
 async function guessWrongCode(attemptCount: number) {
-  await Promise.all(Array.from({ length: attemptCount }, () => redeem({ email, code: '1' }).expect(400)));
+  await Promise.all(Array.from({ length: attemptCount }, () => requestSession({ email, code: '1' }).expect(400)));
 }
 
 it('links to the sign-in page under the public URL', async () => {
@@ -35,7 +35,7 @@ it('links to the sign-in page under the public URL', async () => {
 it('creates an account and a working session from the link', async () => {
   const { linkToken } = await requestSecrets();
 
-  const { body } = await redeem({ linkToken }).expect(200);
+  const { body } = await requestSession({ linkToken }).expect(200);
 
   expect(body.account).toMatchObject({ email, locale: 'de', hasOwnCard: false });
   await server.createClient(body.token).get('/contacts').expect(200);
@@ -44,14 +44,16 @@ it('creates an account and a working session from the link', async () => {
 it('accepts a code with spaces and an address in another case', async () => {
   const { code } = await requestSecrets();
 
-  await redeem({ email: ` ${email.toUpperCase()}`, code: ` ${code.slice(0, 3)} ${code.slice(3)} ` }).expect(200);
+  await requestSession({ email: ` ${email.toUpperCase()}`, code: ` ${code.slice(0, 3)} ${code.slice(3)} ` }).expect(
+    200,
+  );
 });
 
 it('signs in to the existing account of the address', async () => {
   const user = await server.signIn(email);
   const { code } = await requestSecrets();
 
-  const { body } = await redeem({ email, code });
+  const { body } = await requestSession({ email, code });
 
   expect(body.account.id).toBe(user.id);
 });
@@ -59,7 +61,11 @@ it('signs in to the existing account of the address', async () => {
 it('issues one session when the link and the code are redeemed together', async () => {
   const { linkToken, code } = await requestSecrets();
 
-  const responses = await Promise.all([redeem({ linkToken }), redeem({ linkToken }), redeem({ email, code })]);
+  const responses = await Promise.all([
+    requestSession({ linkToken }),
+    requestSession({ linkToken }),
+    requestSession({ email, code }),
+  ]);
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 400, 400]);
 });
@@ -68,7 +74,7 @@ it('refuses a link after 15 minutes', async () => {
   const { linkToken } = await requestSecrets();
   server.advanceClock(minutesToMilliseconds(15));
 
-  const { body } = await redeem({ linkToken }).expect(400);
+  const { body } = await requestSession({ linkToken }).expect(400);
 
   expect(body.error.code).toBe('invalid_code');
 });
@@ -77,27 +83,27 @@ it('accepts the right code as the fifth attempt', async () => {
   const { code } = await requestSecrets();
   await guessWrongCode(4);
 
-  await redeem({ email, code }).expect(200);
+  await requestSession({ email, code }).expect(200);
 });
 
 it('refuses the right code after five wrong ones', async () => {
   const { code } = await requestSecrets();
   await guessWrongCode(5);
 
-  await redeem({ email, code }).expect(400);
+  await requestSession({ email, code }).expect(400);
 });
 
 it('invalidates the previous link when a new mail is requested', async () => {
   const { linkToken } = await requestSecrets();
   await requestSecrets();
 
-  await redeem({ linkToken }).expect(400);
+  await requestSession({ linkToken }).expect(400);
 });
 
 it('stores neither the link token, the code nor the session token', async () => {
   const { linkToken, code } = await requestSecrets();
   const codeRows = await server.database.select().from(signInCodes);
-  const { body } = await redeem({ linkToken });
+  const { body } = await requestSession({ linkToken });
 
   const storedValues = [...codeRows, ...(await server.database.select().from(sessions))].flatMap(Object.values);
 
@@ -108,7 +114,7 @@ it('signs in an address with an umlaut in its domain under its ASCII form', asyn
   await requestMail('Ida@Müller.example').expect(204);
   const { code } = parseSignInMail(server.mailCatcher.getLatestMail('ida@xn--mller-kva.example'));
 
-  const { body } = await redeem({ email: 'ida@müller.example', code }).expect(200);
+  const { body } = await requestSession({ email: 'ida@müller.example', code }).expect(200);
 
   expect(body.account.email).toBe('ida@xn--mller-kva.example');
 });
@@ -127,7 +133,7 @@ it.each(['ida@example.com,otto@example.com', 'ida@example', 'ida@example.com/ott
 );
 
 it('names the required fields of an incomplete redemption', async () => {
-  const { body } = await redeem({ email }).expect(400);
+  const { body } = await requestSession({ email }).expect(400);
 
   expect(body.error.message).toContain('linkToken, or email and code');
 });
