@@ -54,7 +54,7 @@ async function countRecords(database: Database, ownerId: string): Promise<number
   return Number(rows[0]?.count);
 }
 
-/** Embeds each record's JSON text unchanged: parsing and serializing it again takes about 40% more CPU time. */
+/** Embeds each record's JSON text unchanged, which spares a first pull parsing and serializing every record again. */
 function serializePage(rows: PageRow[], otherFields: Omit<SyncPage, 'records'>): string {
   const groups = RECORD_TYPES.map((type) => {
     const records = rows.filter((row) => row.type === type && row.record).map((row) => row.record);
