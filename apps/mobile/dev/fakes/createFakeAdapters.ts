@@ -23,6 +23,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): { adapters: Dev
     imagePicker: createFakeImagePicker(controls),
     shareSheet: createFakeShareSheet(controls),
     speechRecognizer: createFakeSpeechRecognizer(controls),
+    systemAppearance: { setAppearance: () => {} },
     systemLinks: createFakeSystemLinks(controls),
     textRecognizer: createFakeTextRecognizer(controls),
   };

@@ -13,6 +13,7 @@ import type { RecordStore } from './recordStore';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 import type { SpeechRecognizer } from './speechRecognizer';
+import type { SystemAppearance } from './systemAppearance';
 import type { SystemLinks } from './systemLinks';
 import type { TextRecognizer } from './textRecognizer';
 
@@ -40,6 +41,7 @@ export interface DeviceAdapters extends DataAdapters {
   imagePicker: ImagePicker;
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
+  systemAppearance: SystemAppearance;
   systemLinks: SystemLinks;
   textRecognizer: TextRecognizer;
 }

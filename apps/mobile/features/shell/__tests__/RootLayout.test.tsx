@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/renderApp';
 
@@ -6,6 +6,27 @@ it('opens the tabs for a signed-in user', async () => {
   await renderApp();
 
   expect(await screen.findByText('Assistant')).toBeOnTheScreen();
+});
+
+it('opens a link on a cold start with the tabs behind it', async () => {
+  const { user } = await renderApp({ path: '/intros' });
+
+  await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(screen).toHavePathname('/');
+});
+
+it('passes the chosen appearance to the system', async () => {
+  const setAppearance = jest.fn();
+  const { user } = await renderApp({
+    path: '/settings',
+    prepare: async (adapters) => void (adapters.systemAppearance = { setAppearance }),
+  });
+  await user.press(await screen.findByRole('button', { name: /Appearance/ }));
+
+  await user.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  await waitFor(() => expect(setAppearance).toHaveBeenLastCalledWith('dark'));
 });
 
 it('offers a way out of an unknown link', async () => {

@@ -1,8 +1,10 @@
+import { useLocales } from 'expo-localization';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
 
+import { useDevice } from '@/lib/device/DeviceContext';
 import { i18n } from '@/lib/i18n/i18n';
 import { type LocalePreference, resolveLocale } from '@/lib/i18n/locale';
 import { type AppearancePreference, ThemeProvider, useTheme } from '@/lib/theme/ThemeProvider';
@@ -22,7 +24,14 @@ function SystemChrome(): ReactElement {
 
 /** Replaces the splash screen and gives its children the theme, the language and the kit's hosts. */
 export function AppFrame({ appearance = 'system', language = 'system', children }: AppFrameProps): ReactElement {
-  useLayoutEffect(() => void i18n.changeLanguage(resolveLocale(language)), [language]);
+  const { systemAppearance } = useDevice();
+  // Android keeps the app running when the phone's language changes.
+  const systemLanguageTags = useLocales()
+    .map(({ languageTag }) => languageTag)
+    .join();
+
+  useLayoutEffect(() => void i18n.changeLanguage(resolveLocale(language)), [language, systemLanguageTags]);
+  useLayoutEffect(() => systemAppearance.setAppearance(appearance), [systemAppearance, appearance]);
   useEffect(() => void hideAsync(), []);
 
   return (

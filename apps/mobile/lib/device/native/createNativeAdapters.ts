@@ -16,6 +16,7 @@ import { createNativeRecordStore } from './nativeRecordStore';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { createNativeShareSheet } from './nativeShareSheet';
 import { createNativeSpeechRecognizer } from './nativeSpeechRecognizer';
+import { nativeSystemAppearance } from './nativeSystemAppearance';
 import { nativeSystemLinks } from './nativeSystemLinks';
 import { nativeTextRecognizer } from './nativeTextRecognizer';
 
@@ -47,6 +48,7 @@ export function createNativeAdapters(): DeviceAdapters {
     secureStorage: nativeSecureStorage,
     shareSheet: createNativeShareSheet(),
     speechRecognizer: createNativeSpeechRecognizer(),
+    systemAppearance: nativeSystemAppearance,
     systemLinks: nativeSystemLinks,
     textRecognizer: nativeTextRecognizer,
   };
