@@ -16,11 +16,19 @@ import { usePresentation } from './usePresentation';
 
 interface BottomSheetProps extends SheetPanelProps {
   isOpen: boolean;
+  /** Focus an input from here: Android ignores `autoFocus`'s keyboard request until the sheet's window has focus. */
+  onOpened?(): void;
   /** The sheet is gone: navigate, open a sibling sheet or present a system sheet from here. */
   onClosed?(): void;
 }
 
-export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  isOpen,
+  onOpened,
+  onClosed,
+  onRequestClose,
+  ...panelProps
+}: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
@@ -36,6 +44,7 @@ export function BottomSheet({ isOpen, onClosed, onRequestClose, ...panelProps }:
     <Modal
       isVisible={isOpen}
       onBackButtonPress={requestClose}
+      onModalShow={() => onOpened?.()}
       onModalHide={handleHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { object, type StringSchema } from 'yup';
 
 import { SentenceInput } from '@/features/dictation/components/SentenceInput';
@@ -36,6 +36,7 @@ export function SentenceSheet({
   cancelLabel,
   initialText,
   textSchema,
+  autoFocus,
   hasUnsavedEdits,
   onSave,
   onClosed,
@@ -45,6 +46,7 @@ export function SentenceSheet({
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const [isOpen, setIsOpen] = useState(true);
+  const inputRef = useRef<TextInput>(null);
   const isSavingRef = useRef(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(object({ text: textSchema })),
@@ -71,6 +73,7 @@ export function SentenceSheet({
       isOpen={isOpen}
       title={title}
       onRequestClose={requestClose}
+      onOpened={() => autoFocus && inputRef.current?.focus()}
       onClosed={onClosed}
       footer={
         <ButtonRow>
@@ -82,6 +85,7 @@ export function SentenceSheet({
       {children}
       <Card style={styles.card}>
         <SentenceInput
+          ref={inputRef}
           value={field.value}
           onChangeText={field.onChange}
           error={fieldState.error?.message}
