@@ -34,6 +34,15 @@ describe('saving', () => {
     expect(change.operations.map(({ type }) => type)).toEqual(['contact', 'note', 'need', 'need', 'task']);
   });
 
+  it('completes the name of a contact that was stored by first name, once it is chosen', async () => {
+    const app = await openSheet({ contacts: [buildContact({ name: 'Lena' })] });
+    await app.user.press(screen.getByRole('radio', { name: /Lena/, checked: false }));
+
+    await app.closeSheet('Save');
+
+    expect(app.listServerRecords('contact').map(({ name }) => name)).toEqual(['Lena Kraus']);
+  });
+
   it('removes the draft', async () => {
     const app = await openSheet();
 

@@ -6,10 +6,11 @@ import { matchPerson } from '../model/personMatch';
 const LENA_KRAUS = buildContact({ name: 'Lena Kraus', emails: ['lena@kraus.example'] });
 const LENA_VOGEL = buildContact({ name: 'Lena Vogel', phones: ['+49 341 5550142'] });
 const SOREN = buildContact({ name: 'Søren Müller' });
+const IDA = buildContact({ name: 'Ida' });
 
 function matchIdentity(identity) {
   const editor = new ShardedMap().createEditor();
-  for (const contact of [LENA_KRAUS, LENA_VOGEL, SOREN]) editor.set(contact.id, contact);
+  for (const contact of [LENA_KRAUS, LENA_VOGEL, SOREN, IDA]) editor.set(contact.id, contact);
   return matchPerson(editor.build(), { name: '', phone: null, email: null, contactChoice: null, ...identity }, 'DE');
 }
 
@@ -28,6 +29,14 @@ it('is ambiguous when the name and the email belong to different contacts', () =
 
 it('does not match another surname', () => {
   expect(matchIdentity({ name: 'Lena Roth' }).candidates).toEqual([]);
+});
+
+it('offers a contact with only the first name without selecting it', () => {
+  expect(matchIdentity({ name: 'Ida Brandt' })).toMatchObject({
+    contact: undefined,
+    candidates: [IDA],
+    isAmbiguous: false,
+  });
 });
 
 it('falls back to a new contact when the chosen one was deleted', () => {

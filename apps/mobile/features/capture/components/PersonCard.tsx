@@ -41,8 +41,8 @@ export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
   const hasContacts = useAppSelector((state) => selectContactCount(state) > 0);
   const [isChanging, setIsChanging] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { contact, candidates, isAmbiguous } = match;
-  const hasChoices = isAmbiguous || isChanging;
+  const { contact, candidates, isAmbiguous, isPartial } = match;
+  const hasChoices = isAmbiguous || isPartial || isChanging;
   const choices = contact && !candidates.includes(contact) ? [contact, ...candidates] : candidates;
 
   function chooseContact(chosenContact?: Contact): void {

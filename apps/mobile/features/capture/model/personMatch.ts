@@ -1,4 +1,6 @@
+import { sortContacts } from '@/features/contacts/model/alphabet';
 import { findNameMatches } from '@/features/contacts/model/duplicates';
+import { getCachedNameWords, includesAllWords, listNameWords } from '@/features/contacts/model/names';
 import { isSamePhone } from '@/features/contacts/model/phoneNumbers';
 import type { Contact } from '@/lib/api/types';
 import type { ShardedMap } from '@/lib/records/ShardedMap';
@@ -13,6 +15,8 @@ export interface PersonMatch {
   candidates: Contact[];
   /** Several contacts match, and the user has not picked. */
   isAmbiguous: boolean;
+  /** The candidates have only a part of the name, so they are offered and none is preselected. */
+  isPartial: boolean;
 }
 
 /** One pass costs far less than a `DuplicateIndex`, which each saved contact would invalidate. */
@@ -34,13 +38,22 @@ function findCandidates(contacts: Contact[], identity: Identity, regionCode: str
   return doubleMatches.length > 0 ? doubleMatches : [...addressMatches, ...nameMatches];
 }
 
+/** The contacts whose whole name is a part of `name`, such as "Lena" for "Lena Kraus". */
+function findPartialMatches(contacts: Contact[], name: string): Contact[] {
+  const words = listNameWords(name);
+  return sortContacts(contacts.filter((contact) => includesAllWords(words, getCachedNameWords(contact))));
+}
+
 export function matchPerson(contacts: ShardedMap<Contact>, identity: Identity, regionCode: string | null): PersonMatch {
-  const candidates = findCandidates(contacts.listValues(), identity, regionCode);
-  const { contactChoice } = identity;
+  const { name, contactChoice } = identity;
+  const allContacts = contacts.listValues();
+  const matches = findCandidates(allContacts, identity, regionCode);
+  const candidates = matches.length > 0 ? matches : findPartialMatches(allContacts, name ?? '');
   if (contactChoice !== null) {
     const contact = contactChoice === NEW_CONTACT ? undefined : contacts.get(contactChoice);
-    return { contact, candidates, isAmbiguous: false };
+    return { contact, candidates, isAmbiguous: false, isPartial: false };
   }
-  const isAmbiguous = candidates.length > 1;
-  return { contact: isAmbiguous ? undefined : candidates[0], candidates, isAmbiguous };
+  const isAmbiguous = matches.length > 1;
+  const isPartial = matches.length === 0 && candidates.length > 0;
+  return { contact: isAmbiguous ? undefined : matches[0], candidates, isAmbiguous, isPartial };
 }
