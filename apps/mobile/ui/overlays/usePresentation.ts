@@ -13,19 +13,21 @@ interface Presentation {
 
 /** Holds a modal's layer from opening until its native dismissal, then calls `onClosed`. */
 export function usePresentation(isOpen: boolean, onClosed?: () => void): Presentation {
-  const [phase, setPhase] = useState<'presented' | 'dismissing' | 'closed'>('closed');
+  const [phase, setPhase] = useState<'unopened' | 'presented' | 'dismissing' | 'closed'>('unopened');
   if (isOpen && phase !== 'presented') setPhase('presented');
-
-  const finishDismissal = useEffectEvent(() => {
-    setPhase('closed');
-    onClosed?.();
-  });
 
   useEffect(() => {
     if (phase !== 'dismissing') return;
-    const timer = setTimeout(finishDismissal, NATIVE_DISMISSAL_MS);
+    const timer = setTimeout(() => setPhase('closed'), NATIVE_DISMISSAL_MS);
     return () => clearTimeout(timer);
   }, [phase]);
 
-  return { layerId: useOverlayLayer(phase !== 'closed'), handleHidden: () => setPhase('dismissing') };
+  // As an effect, `onClosed` runs after the layer's removal, so a sheet that it opens finds no overlay.
+  const handleClosed = useEffectEvent(() => onClosed?.());
+  useEffect(() => {
+    if (phase === 'closed') handleClosed();
+  }, [phase]);
+
+  const layerId = useOverlayLayer(phase === 'presented' || phase === 'dismissing');
+  return { layerId, handleHidden: () => setPhase('dismissing') };
 }

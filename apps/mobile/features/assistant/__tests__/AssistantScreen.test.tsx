@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/dev/inMemoryServer/httpAdapter';
+import { advanceTime, querySheet } from '@/features/capture/__tests__/captureApp';
 import { buildContact, buildCreateOperation, buildNeed } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 
@@ -121,6 +122,15 @@ it('returns a failed question to the composer for editing', async () => {
   expect(screen.getByDisplayValue(QUESTION)).toBeOnTheScreen();
 });
 
+it('returns a failed question to the composer when another is sent', async () => {
+  const { sendMessage } = await renderFailedQuestion();
+
+  await sendMessage('Who knows a tax advisor?');
+
+  expect(await screen.findByText('Lena Kraus')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(QUESTION)).toBeOnTheScreen();
+});
+
 it('adds a save request to the history after Save', async () => {
   const { sendMessage, pressButton } = await renderAssistant();
   await sendMessage(NOTE);
@@ -128,6 +138,38 @@ it('adds a save request to the history after Save', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Saved. I’ll remember that.')).toBeOnTheScreen();
+});
+
+it('adds a postponed save request to the history when its draft is saved', async () => {
+  const { sendMessage, pressButton, user, listServerRecords } = await renderAssistant();
+  await sendMessage(NOTE);
+  await screen.findByRole('button', { name: 'Save' });
+  await pressButton('Close');
+  await advanceTime();
+  await user.press(screen.getByText('Home'));
+  await user.press(await screen.findByText(NOTE));
+
+  await pressButton('Save');
+  await advanceTime();
+
+  expect(listServerRecords('message').map(({ text }) => text)).toContain(NOTE);
+});
+
+it('confirms a save request only after an open menu has closed', async () => {
+  const { sendMessage, pressButton, server } = await renderAssistant({ operations: buildAnswer(lena.id) });
+  let releaseResponse;
+  const responseReleased = new Promise((resolve) => (releaseResponse = resolve));
+  server.overrides.set(INTERPRET_ROUTE, (request) => responseReleased.then(() => interpretMessage(request)));
+  await sendMessage(NOTE);
+  await pressButton('More actions');
+
+  releaseResponse();
+  await advanceTime();
+  expect(querySheet()).toBeNull();
+
+  await pressButton('Cancel');
+  await advanceTime();
+  expect(querySheet()).toBeOnTheScreen();
 });
 
 it('keeps a discarded save request out of the history', async () => {

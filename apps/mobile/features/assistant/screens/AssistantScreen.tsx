@@ -29,6 +29,12 @@ export function AssistantScreen(): ReactElement {
     composerRef.current?.prependText(text);
   }
 
+  /** A new message replaces a failed one in the list, so the failed text returns to the composer. */
+  function sendTypedText(text: string): void {
+    if (pendingExchange?.status === 'failed' && pendingExchange.text !== text) editText(pendingExchange.text);
+    void sendMessage(text);
+  }
+
   function renderBody(): ReactElement {
     // An answer from a part of the contacts could wrongly say that nobody matches.
     if (!isLoaded) return <Spinner isCentered label={t('sync:firstSync')} />;
@@ -43,7 +49,7 @@ export function AssistantScreen(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<TabHeader title={t('tabs.assistant')} actions={history.length > 0 && <HistoryMenuButton />} />}>
         {renderBody()}
-        <MessageComposer ref={composerRef} isOnline={isOnline} isBusy={isBusy || !isLoaded} onSend={sendMessage} />
+        <MessageComposer ref={composerRef} isOnline={isOnline} isBusy={isBusy || !isLoaded} onSend={sendTypedText} />
       </Screen>
     </KeyboardAvoidingView>
   );

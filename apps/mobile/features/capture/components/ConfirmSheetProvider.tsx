@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useAppStore } from '@/lib/store/hooks';
 import { selectIsOnline } from '@/lib/store/selectors';
@@ -7,7 +6,8 @@ import type { Draft } from '@/lib/store/slices/outbox';
 import { watchState } from '@/lib/store/watchState';
 
 import { type ConfirmOptions, type ConfirmOutcome, ConfirmSheetContext } from '../hooks/useConfirmSheet';
-import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
+import type { ConfirmSheetProps } from './ConfirmSheet';
+import { QueuedConfirmSheet } from './QueuedConfirmSheet';
 
 export function ConfirmSheetProvider({ children }: { children: ReactNode }): ReactElement {
   const store = useAppStore();
@@ -19,10 +19,9 @@ export function ConfirmSheetProvider({ children }: { children: ReactNode }): Rea
   useEffect(() => watchState(store, selectIsOnline, () => setIsAutomaticOpeningPaused(false)), [store]);
 
   const openDraft = useCallback(
-    (draft: Draft, { extraOperations = [], isManual = false }: ConfirmOptions = {}): Promise<ConfirmOutcome> => {
+    (draft: Draft, { isManual = false }: ConfirmOptions = {}): Promise<ConfirmOutcome> => {
       if (isOpenRef.current) return Promise.resolve('postponed');
       isOpenRef.current = true;
-      Keyboard.dismiss();
 
       return new Promise((resolve) => {
         function handleClosed(outcome: ConfirmOutcome): void {
@@ -32,7 +31,7 @@ export function ConfirmSheetProvider({ children }: { children: ReactNode }): Rea
           resolve(outcome);
         }
         const isOffline = !selectIsOnline(store.getState());
-        setSheetProps({ draft, extraOperations, isManual: isManual || isOffline, onClosed: handleClosed });
+        setSheetProps({ draft, isManual: isManual || isOffline, onClosed: handleClosed });
       });
     },
     [store],
@@ -47,7 +46,7 @@ export function ConfirmSheetProvider({ children }: { children: ReactNode }): Rea
   return (
     <ConfirmSheetContext value={control}>
       {children}
-      {sheetProps && <ConfirmSheet key={sheetProps.draft.id} {...sheetProps} />}
+      {sheetProps && <QueuedConfirmSheet key={sheetProps.draft.id} {...sheetProps} />}
     </ConfirmSheetContext>
   );
 }

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 
 import { useSave } from '@/features/sync/hooks/useSave';
 import { AiError } from '@/lib/ai/AiError';
-import type { Operation } from '@/lib/api/types';
 import { useDevice } from '@/lib/device/DeviceContext';
 import { getRegionCode } from '@/lib/i18n/locale';
 import { LIMITS } from '@/lib/limits';
@@ -13,10 +12,10 @@ import { saveChange } from '@/lib/store/changes';
 import { removeDraft, saveDraft } from '@/lib/store/drafts';
 import { useAppStore } from '@/lib/store/hooks';
 import { selectRecords } from '@/lib/store/selectors';
-import type { Draft } from '@/lib/store/slices/outbox';
 import { playSuccessHaptic } from '@/ui/feedback/haptics';
 import { useConfirm, useConfirmDiscard } from '@/ui/overlays/useConfirm';
 
+import type { CaptureDraft } from '../model/captureDraft';
 import type { CaptureValues } from '../model/captureForm';
 import { buildCaptureOperations } from '../model/captureOperations';
 import { findBlockingField } from '../model/contactEdits';
@@ -28,8 +27,7 @@ import type { ExtractionState } from './useExtraction';
 type SheetResult = { outcome: 'saved'; contactId: string; name: string } | { outcome: 'discarded' | 'postponed' };
 
 export interface ConfirmRequest {
-  draft: Draft;
-  extraOperations: Operation[];
+  draft: CaptureDraft;
   onClosed(outcome: ConfirmOutcome): void;
 }
 
@@ -43,7 +41,7 @@ interface ConfirmActions {
 
 /** The three ways out of the Confirm sheet. */
 export function useConfirmActions(
-  { draft, extraOperations, onClosed }: ConfirmRequest,
+  { draft, onClosed }: ConfirmRequest,
   form: UseFormReturn<CaptureValues>,
   extraction: ExtractionState,
 ): ConfirmActions {
@@ -89,6 +87,7 @@ export function useConfirmActions(
       regionCode,
       generateId,
     });
+    const { extraOperations = [] } = draft;
     if (!(await save(saveChange([...operations, ...extraOperations], { draftId: draft.id })))) return undefined;
     playSuccessHaptic();
     return { outcome: 'saved', contactId, name };

@@ -1,13 +1,11 @@
 import { createContext, useContext } from 'react';
 
-import type { Operation } from '@/lib/api/types';
 import type { Draft } from '@/lib/store/slices/outbox';
 
 /** After `postponed`, the draft still waits on Home. */
 export type ConfirmOutcome = 'saved' | 'discarded' | 'postponed';
 
 export interface ConfirmOptions {
-  extraOperations?: Operation[];
   /** Skips the extraction. */
   isManual?: boolean;
 }
