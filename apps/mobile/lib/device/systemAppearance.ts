@@ -1,4 +1,4 @@
 export interface SystemAppearance {
-  /** Themes what the system draws for the app: dialogs, text menus, the share sheet and the navigation bar. */
+  /** Themes what the system draws for the app: dialogs, text menus and the share sheet. */
   setAppearance(appearance: 'system' | 'light' | 'dark'): void;
 }
