@@ -45,26 +45,26 @@ export const GENERIC_WORDS = `able above abroad access act active actually add a
   entire especially evening everywhere ex excellent executive expect experience experienced expert expertise extra
   family fast father february fed feedback feel felt few field fifty figure finally find finish firm five fix flow
   focus former forty found founder four free freelance freelancer fresh friday friend friendly full gave general give
-  good got grab great group grow guidance guide guy half handle happen happy hard hate head hear heard help high hold
-  hope host hour huge hundred husband idea ideal ideally include including increase independent industry input insight
-  interested intro introduce introduction issue january join july june junior keen keep kept kick kid kind knew know
-  known lady land large last late lately later launch lead leave left level licensed like line list little live local
-  long look lose lost lot love low made main mainly maintenance make man manage management manager march market matter
-  maybe medium meet member mention met mid mind modern mom monday month monthly morning mostly mother mum name named
-  nearby nearly network next nice night nine november occasional october offer officer often old once open operator
-  opinion option organisation organise organization other own owner parent part partner people perfect person
-  personally place plan planner point poor possible practice practitioner premise prepare previous price private pro
-  probably problem process product professional program programme project proper properly provide provider put
-  qualified quality quarter question quick quickly ran rate rather reach ready real really recent recently recommend
-  recommendation redo reduce refer regular reliable rely replace review right route run said same saturday save saw
-  say scale scheme search second sector see seem senior september serious serve service session set setup seven
-  several short show side similar simple single sister six sixty size sized skilled small sme social solid solution
-  sometimes somewhere son soon sort spare speak specialise specialist speciality spend spot spring stable start
-  startup stay stop strategist strong struggle stuck studio stuff suitable summer sunday support sure system take
-  talented talk team technician tell ten terrible thing think thirty thousand three thursday time tiny tip tired today
-  together tomorrow took top total trained trouble trust trustworthy try tuesday turn twelve twenty twice two type
-  upcoming update upgrade urgent urgently use used usually visit wait way wednesday week weekend weekly well whole
-  wife willing win winter wish woman wonder work world worried worry year yearly yesterday young
+  getting goes going good got grab great group grow guidance guide guy half handle happen happy hard hate head hear
+  heard help high hold hope host hour huge hundred husband idea ideal ideally include including increase independent
+  industry input insight interested intro introduce introduction issue january join july june junior keen keep kept
+  kick kid kind knew know known lady land large last late lately later launch lead leave left level licensed like line
+  list little live local long look lose lost lot love low made main mainly maintenance make man manage management
+  manager march market matter maybe medium meet member mention met mid mind modern mom monday month monthly morning
+  mostly mother mum name named nearby nearly network next nice night nine november occasional october offer officer
+  often old once open operator opinion option organisation organise organization other own owner parent part partner
+  people perfect person personally place plan planner point poor possible practice practitioner premise prepare
+  previous price private pro probably problem process product professional program programme project proper properly
+  provide provider put qualified quality quarter question quick quickly ran rate rather reach ready real really recent
+  recently recommend recommendation redo reduce refer regular reliable rely replace review right route run said same
+  saturday save saw say scale scheme search second sector see seem senior september serious serve service session set
+  setup seven several short show side similar simple single sister six sixty size sized skilled small sme social solid
+  solution sometimes somewhere son soon sort spare speak specialise specialist speciality spend spot spring stable
+  start startup stay stop strategist strong struggle stuck studio stuff suitable summer sunday support sure system
+  take talented talk team technician tell ten terrible thing think thirty thousand three thursday time tiny tip tired
+  today together tomorrow took top total trained trouble trust trustworthy try tuesday turn twelve twenty twice two
+  type upcoming update upgrade urgent urgently use used usually visit wait way wednesday week weekend weekly well
+  whole wife willing win winter wish woman wonder work world worried worry year yearly yesterday young
   abend agentur aktuell alt anbieter andere anfänger angebot arbeiten arbeitet bald beauftragter begleiten begleitet
   begleitung bekommen bekommt beraten berater beratung bereich bereits berät betreibt betrieb bezahlbar bieten bietet
   bisher bleiben branche bruder büro demnächst denkt dezember dienst dienstag dienstleister donnerstag drei dringend

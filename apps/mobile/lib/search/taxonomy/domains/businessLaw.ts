@@ -48,7 +48,7 @@ export const BUSINESS_LAW: Domain = {
       abfindung, betriebsrat, kündigungsschutz, mitarbeiter kündigen, mitarbeiterin kündigen, gekündigt, lay off,
       let employee go, terminate employee, unfair dismissal, employment tribunal, dismiss employee, aufhebungsvertrag,
       arbeitsgericht, arbeitszeugnis, scheinselbstständigkeit, non compete, negotiates severance, severance package,
-      workplace law, employment attorney, represents employees, vertritt arbeitnehmer`,
+      workplace law, employment attorney, represents employees, vertritt arbeitnehmer, review employment contract`,
     weakTerms: 'advises employers',
     problemTerms: `kündigen, entlassen, dismiss, sacked, layoffs, redundancy, laid off, made redundant, fired,
       underperforming, let go, chef gekündigt, notice period, abmahnen, mobbing, harassment`,

@@ -47,7 +47,7 @@ export const COACHING: Domain = {
       rhetoric, media training, stage presence, rhetorik, rhetoriktrainer, lampenfieber, stimmtraining, sprechtraining,
       medientraining, speak public, present confidently, frei sprechen, auftrittscoaching, coaches speakers,
       trains speakers, prepares speakers, redeangst, auftrittsangst, speech coaching, speaker coaching,
-      communication training, communication coach, voice training, voice coaching, stimmcoach`,
+      communication training, communication coach, voice training, voice coaching, stimmcoach, give presentations`,
     problemTerms: `nervous, freezes, audience, freeze, presenting, big audience, presentation, nervös, publikum, bühne,
       nerves, talk conference, giving talk, give speech, vortrag halten, rede halten, mumbles, camera shy,
       tv interview, tv interviews, television interview`,

@@ -63,7 +63,7 @@ export const EVENTS: Domain = {
       party venue, function room, banquet hall, hochzeitslocation, festsaal, partyraum, rent barn, rent hall,
       scheune vermieten, place wedding, place party, somewhere celebrate, ort feier, raum feier, space events,
       hosts weddings, rents space events, event hall, eventraum, hosts events, gutshof, venue rental, venue hire,
-      event room`,
+      event room, seminar house`,
     weakTerms: 'location, hall, barn, loft, rooftop, saal, scheune, castle, schloss',
     problemTerms: `place guests, hold wedding, hold party, celebrate, feiern, room people, space people, space guests,
       raum personen, platz gäste, get married`,

@@ -57,7 +57,7 @@ export const HOME: Domain = {
     terms: `cleaner, housekeeper, household help, putzhilfe, putzfrau, reinigungskraft, haushaltshilfe,
       gebäudereinigung, putzen, cleaning lady, deep clean, putzkraft, putzt, raumpflege, büroreinigung, reinigt,
       clean office, clean flat, clean house, clean apartment, cleans homes, büro putzen, wohnung putzen, housekeeping,
-      domestic help, janitorial, cleaning company, cleaning service, reinigungsfirma, putzfirma`,
+      domestic help, janitorial, cleaning company, cleaning service, reinigungsfirma, putzfirma, housework`,
     weakTerms: 'clean, cleans',
     problemTerms: 'dirty, household, haushalt, filthy, dreckig, schmutzig, dust, mop, chores',
   },

@@ -70,7 +70,7 @@ export const SOFTWARE: Domain = {
     terms: `online shop, online store, web shop, webshop, e commerce, ecommerce, shopify, woocommerce, shopware,
       sell online, selling online, onlineshop, onlinehandel, online verkaufen, internetshop, shopsystem, magento,
       shop system, webstore, shop online, builds shops, baut shops, e commerce development, shop development,
-      internet shop, online retail, shop website, webshops`,
+      internet shop, online retail, shop website, webshops, internet store`,
     problemTerms: 'online verkauf, own shop online',
   },
   devops: {

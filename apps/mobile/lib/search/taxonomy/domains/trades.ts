@@ -14,7 +14,7 @@ export const TRADES: Domain = {
       custom cabinetry, cabinetry, bookshelves, tv unit, sideboard, fitted furniture, fitted wardrobes, wood furniture,
       wooden furniture, furniture manufacturing, manufactures furniture, oak table, oak chairs, holzarbeiten,
       möbeltischler`,
-    weakTerms: 'furniture, möbel',
+    weakTerms: 'furniture, möbel, drawer',
     problemTerms: 'alcove, nische, dachschräge, custom table, bespoke table, door sticks, tür klemmt',
   },
   stairs: { en: 'staircases', de: 'Treppen', kind: 'object', isLocal: true, terms: 'staircase, stairs, treppenbau' },

@@ -55,7 +55,7 @@ export const VEHICLES: Domain = {
     related: ['cycling'],
     terms: `bicycle repair, bike mechanic, repairs bikes, fixes bikes, bike shop, fahrradwerkstatt, fahrradladen,
       fix bike, fix bicycle, service bike, fahrrad reparieren, räder reparieren, zweiradmechaniker, flat tyre,
-      flat tire`,
+      flat tire, service bicycle`,
     problemTerms: 'puncture, platten, bike, bicycle, fahrrad, e bike, derailleur, schaltung, spokes',
   },
   cargoBikes: {

@@ -35,7 +35,7 @@ export const WRITING: Domain = {
     terms: `editor, proofreading, proofreader, proofread, copy editor, copyediting, lektor, korrektorat, korrekturlesen,
       lektoriert, edit thesis, edit manuscript, edit novel, edits books, academic editing, korrektur lesen, korrigiert,
       gegenlesen, edits theses, edits papers, copy edits, line editing, korrektor, language editing, check spelling,
-      textkorrektur`,
+      textkorrektur, liest korrektur`,
     weakTerms: 'editing, manuscript, manuskript',
     problemTerms: `typos, rechtschreibung, tippfehler, dissertation, thesis, doktorarbeit, masterarbeit, spelling,
       second pair eyes, check paper, paper journal, native speaker`,
