@@ -7,6 +7,7 @@ import { Refusal } from '@/dev/inMemoryServer/httpAdapter';
 import { SIGN_IN_CODE } from '@/dev/inMemoryServer/InMemoryServer';
 import { createDraft } from '@/lib/store/drafts';
 import { openStore } from '@/lib/store/openStore';
+import { buildContact, buildCreateOperation } from '@/test/builders';
 import { createServer, OWNER_EMAIL } from '@/test/phone';
 import { renderApp } from '@/test/renderApp';
 
@@ -30,9 +31,9 @@ function listBodies(server, route) {
   return server.requests.filter((request) => request.route === route).map(({ body }) => body);
 }
 
-function createServerWithMail() {
+function createServerWithMail(email = OWNER_EMAIL) {
   const server = createServer();
-  server.handleRoute({ route: 'POST /auth/magic', body: { email: OWNER_EMAIL } });
+  server.handleRoute({ route: 'POST /auth/magic', body: { email } });
   return server;
 }
 
@@ -155,6 +156,97 @@ describe('link', () => {
     await pressButton(user, 'Get a new link');
 
     expect(screen).toHavePathname('/sign-in');
+  });
+
+  it('opens Home from the code screen, with nothing to go back to', async () => {
+    const server = createServer();
+    server.createOwnCard(server.createSession(OWNER_EMAIL).token, { name: 'Mara' });
+    const { user } = await renderApp({ isSignedIn: false, server });
+    await requestMail(user);
+    await screen.findByText('Check your email');
+
+    act(() => router.navigate(`/sign-in-link?token=${OWNER_EMAIL}`));
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('returns from an expired session to Home, with nothing to go back to', async () => {
+    const { user } = await openExpiredSignIn();
+    await requestMail(user);
+    await screen.findByText('Check your email');
+
+    act(() => router.navigate(`/sign-in-link?token=${OWNER_EMAIL}`));
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(router.canGoBack()).toBe(false);
+  });
+});
+
+describe('link during a session', () => {
+  function openLinkOfOtherAccount() {
+    return renderApp({ server: createServerWithMail('ida@example.com'), path: '/sign-in-link?token=ida@example.com' });
+  }
+
+  it('names the current account and redeems nothing', async () => {
+    const { server } = await openLinkOfOtherAccount();
+
+    expect(await screen.findByText(OWNER_EMAIL)).toBeOnTheScreen();
+    expect(listBodies(server, 'POST /auth/magic/redeem')).toEqual([]);
+  });
+
+  it('continues to Home', async () => {
+    const { user } = await openLinkOfOtherAccount();
+
+    await pressButton(user, 'Continue');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('signs in to the account of the link after a sign-out', async () => {
+    const { user } = await openLinkOfOtherAccount();
+
+    await pressButton(user, 'Switch account');
+    await pressButton(user, 'Sign out');
+
+    expect(await screen.findByDisplayValue('ida@example.com')).toBeOnTheScreen();
+  });
+});
+
+describe('account deleted on another phone', () => {
+  async function signInAfterDeletion() {
+    const server = createServer();
+    const app = await renderApp({
+      server,
+      operations: [buildCreateOperation('contact', buildContact())],
+      prepare: () => {
+        server.handleRoute({ route: 'DELETE /account', token: server.createSession(OWNER_EMAIL).token });
+        server.expireSessions();
+      },
+    });
+    await pressButton(app.user, 'Sign in');
+    await requestMail(app.user);
+    await enterCode();
+    await screen.findByText('This account was deleted');
+    return app;
+  }
+
+  it('starts a new account after a confirmation', async () => {
+    const { user } = await signInAfterDeletion();
+
+    await pressButton(user, 'Start afresh');
+
+    expect(await screen.findByText('Your card')).toBeOnTheScreen();
+  });
+
+  it('keeps the offline copy when that is cancelled', async () => {
+    const { user } = await signInAfterDeletion();
+
+    await pressButton(user, 'Cancel');
+    await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+    act(() => router.dismissTo('/contacts'));
+
+    expect(await screen.findByText('Lena Kraus')).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ import { useAppStore } from '@/lib/store/hooks';
 import { clearLocalData, startSession } from '@/lib/store/session';
 import { useConfirm } from '@/ui/overlays/useConfirm';
 
-/** Signs in, and asks first when that would discard another account's unsynced data. The root layout then navigates. */
+/** Signs in, and asks first when that would discard data that exists only on this phone. */
 export function useStartSession(): (session: Session) => Promise<void> {
   const { t } = useTranslation('auth');
   const router = useRouter();
@@ -14,12 +14,17 @@ export function useStartSession(): (session: Session) => Promise<void> {
   const confirm = useConfirm();
 
   return async (session) => {
-    if ((await store.dispatch(startSession(session))) === 'started') return;
+    const previousAccount = store.getState().session.account;
+    // The server creates a new account for the address of a deleted one, whose last copy is then on this phone.
+    const wasAccountDeleted =
+      previousAccount?.email === session.account.email && previousAccount.id !== session.account.id;
+    if (!wasAccountDeleted && (await store.dispatch(startSession(session))) === 'started') return;
 
+    const reason = wasAccountDeleted ? 'deletedAccount' : 'conflict';
     const isConfirmed = await confirm({
-      title: t('conflict.title'),
-      message: t('conflict.message', { email: store.getState().session.account?.email ?? '' }),
-      confirmLabel: t('conflict.confirm'),
+      title: t(`${reason}.title`),
+      message: t(`${reason}.message`, { email: previousAccount?.email ?? '' }),
+      confirmLabel: t(`${reason}.confirm`),
       isDestructive: true,
     });
     if (!isConfirmed) return router.dismissTo('/sign-in');

@@ -1,57 +1,52 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRequest, useRequestErrorMessage } from '@/features/sync/hooks/useRequest';
-import { hasErrorCode } from '@/lib/api/ApiError';
-import { useServices } from '@/lib/store/hooks';
+import { useAppSelector } from '@/lib/store/hooks';
 import { PillButton } from '@/ui/controls/PillButton';
 import { MessageView } from '@/ui/feedback/MessageView';
-import { Spinner } from '@/ui/feedback/Spinner';
 import { ScrollScreen } from '@/ui/layout/ScrollScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
-import { useStartSession } from '../hooks/useStartSession';
+import { LinkRedemption } from '../components/LinkRedemption';
+import { useSignOut } from '../hooks/useSignOut';
+import { selectEntryPath } from '../model/entryPath';
 
-function LinkRedemption({ linkToken }: { linkToken: string }): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
-  const router = useRouter();
-  const { api } = useServices();
-  const startSession = useStartSession();
-  const getErrorMessage = useRequestErrorMessage();
-  const { error, runRequest } = useRequest();
-
-  function redeemLink(): void {
-    void runRequest(async () => startSession(await api.redeemMagicLink({ linkToken })));
-  }
-
-  const handleMount = useEffectEvent(redeemLink);
-  useEffect(() => handleMount(), []);
-
-  if (error === null) return <Spinner isCentered label={t('signingIn')} />;
-  if (hasErrorCode(error, 'invalid_code', 'invalid_request')) {
-    return (
-      <MessageView isError icon={Link2Off} title={t('link.expiredTitle')} message={t('link.expiredMessage')}>
-        <PillButton label={t('link.requestNew')} onPress={() => router.dismissTo('/sign-in')} />
-      </MessageView>
-    );
-  }
-  return (
-    <MessageView isError icon={CloudAlert} title={t('link.failedTitle')} message={getErrorMessage(error)}>
-      <PillButton label={t('common:retry')} onPress={redeemLink} />
-    </MessageView>
-  );
-}
-
+/** The route has no guard, so that a link opened during a session gets an answer. It replaces no session unasked. */
 export function SignInLinkScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const router = useRouter();
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const { account, hasValidToken } = useAppSelector((state) => state.session);
+  const entryPath = useAppSelector(selectEntryPath);
+  const { isSigningOut, requestSignOut } = useSignOut();
+  const [canRedeem, setCanRedeem] = useState(!hasValidToken);
+
+  // A session that started before the sign-out has finished would be erased with the previous one.
+  if (!canRedeem && !hasValidToken && !isSigningOut) setCanRedeem(true);
+
+  function leaveScreen(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace(entryPath);
+  }
 
   // A second link arrives as new parameters of this screen, and the key starts its own redemption.
   return (
-    <ScrollScreen header={<StackHeader />}>
-      <LinkRedemption key={token} linkToken={token} />
+    <ScrollScreen header={<StackHeader onBack={leaveScreen} />}>
+      {canRedeem ? (
+        <LinkRedemption key={token} linkToken={token} />
+      ) : (
+        <MessageView icon={UserCheck} title={t('link.signedInTitle')} message={account?.email}>
+          <PillButton label={t('link.continue')} onPress={leaveScreen} />
+          <PillButton
+            variant="secondary"
+            label={t('link.switchAccount')}
+            isLoading={isSigningOut}
+            onPress={requestSignOut}
+          />
+        </MessageView>
+      )}
     </ScrollScreen>
   );
 }

@@ -30,6 +30,15 @@ export default {
     expiredMessage: 'Ein Anmeldelink gilt einmal und nur 15 Minuten. Ein neuer ist gleich da.',
     requestNew: 'Neuen Link anfordern',
     failedTitle: 'Anmeldung nicht möglich',
+    signedInTitle: 'Du bist schon angemeldet',
+    continue: 'Weiter',
+    switchAccount: 'Konto wechseln',
+  },
+  deletedAccount: {
+    title: 'Dieses Konto wurde gelöscht',
+    message:
+      '{{email}} wurde auf einem anderen Handy gelöscht. Wenn du neu anfängst, wird die letzte Kopie der Kontakte und Notizen von diesem Handy entfernt.',
+    confirm: 'Neu anfangen',
   },
   conflict: {
     title: 'Zu einem anderen Konto wechseln?',

@@ -27,6 +27,15 @@ export default {
     expiredMessage: 'A sign-in link works once, for 15 minutes. A new one takes a moment.',
     requestNew: 'Get a new link',
     failedTitle: 'Couldn’t sign you in',
+    signedInTitle: 'You’re already signed in',
+    continue: 'Continue',
+    switchAccount: 'Switch account',
+  },
+  deletedAccount: {
+    title: 'This account was deleted',
+    message:
+      '{{email}} was deleted on another phone. Starting afresh removes the last copy of its contacts and notes from this phone.',
+    confirm: 'Start afresh',
   },
   conflict: {
     title: 'Switch to another account?',
