@@ -5,8 +5,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveLocale } from '@/lib/i18n/locale';
-import { useAppDispatch, useAppSelector, useServices } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { settingsChanged } from '@/lib/store/slices/settings';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
@@ -22,17 +21,13 @@ export function AppSection(): ReactElement {
   const { t } = useTranslation('settings');
   const router = useRouter();
   const dispatch = useAppDispatch();
-  const { api } = useServices();
   const pickOption = useOptionPicker();
   const { language, appearance } = useAppSelector((state) => state.settings);
 
   async function pickLanguage(): Promise<void> {
     const options = LANGUAGES.map((value) => ({ value, label: t(`language.${value}`) }));
     const choice = await pickOption({ title: t('language.title'), options, selectedValue: language });
-    if (!choice) return;
-    dispatch(settingsChanged({ language: choice }));
-    // The app's language is a setting of this phone and must change offline too.
-    await api.updateAccount({ locale: resolveLocale(choice) }).catch(() => undefined);
+    if (choice) dispatch(settingsChanged({ language: choice }));
   }
 
   async function pickAppearance(): Promise<void> {

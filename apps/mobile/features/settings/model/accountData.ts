@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 
+import type { Locale } from '@/lib/api/types';
 import type { SharedFile } from '@/lib/device/shareSheet';
 import { selectUnsyncedCount } from '@/lib/store/selectors';
-import { clearLocalData } from '@/lib/store/session';
+import { clearLocalData, saveAccount } from '@/lib/store/session';
 import type { AppThunk } from '@/lib/store/types';
 import { runSync } from '@/lib/sync/runSync';
 
@@ -25,6 +26,10 @@ export function downloadExport(exportFormat: ExportFormat, now: Date): AppThunk<
     const fileName = `wellmet-${exportFormat}-${format(now, 'yyyy-MM-dd')}.${extension}`;
     return { fileName, mediaType, bytes: await api.downloadExport(exportFormat) };
   };
+}
+
+export function updateAccountLocale(locale: Locale): AppThunk {
+  return async (dispatch, _getState, { api }) => dispatch(saveAccount(await api.updateAccount({ locale })));
 }
 
 export function deleteAccount(): AppThunk {

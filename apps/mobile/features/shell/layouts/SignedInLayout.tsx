@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheetProvider } from '@/features/capture/components/ConfirmSheetProvider';
 import { useIntroMatching } from '@/features/intros/hooks/useIntroMatching';
 import { ReminderHost } from '@/features/reminders/components/ReminderHost';
+import { useAccountLocaleSync } from '@/features/settings/hooks/useAccountLocaleSync';
 
 import { useStackOptions } from '../hooks/useStackOptions';
 
@@ -12,6 +13,7 @@ export const signedInRouteSettings = { anchor: '(tabs)' };
 
 export function SignedInLayout(): ReactElement {
   useIntroMatching();
+  useAccountLocaleSync();
 
   return (
     <ConfirmSheetProvider>
