@@ -85,6 +85,31 @@ it('keeps the selection after a failed save', async () => {
   expect(await screen.findByRole('checkbox', { name: /Ben Sato/ })).toBeChecked();
 });
 
+describe('before the first sync', () => {
+  async function renderBeforeFirstSync() {
+    const app = await renderImport({
+      fakeSettings: { isOnline: false },
+      prepare: (adapters) => adapters.recordStore.clearRows(),
+    });
+    await screen.findByText('Your contacts are still loading');
+    return app;
+  }
+
+  it('lists nobody', async () => {
+    await renderBeforeFirstSync();
+
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  it('lists the address book once the sync has finished', async () => {
+    const { controls } = await renderBeforeFirstSync();
+
+    act(() => void (controls.isOnline = true));
+
+    expect(await screen.findByText('Ben Sato')).toBeOnTheScreen();
+  });
+});
+
 it('opens Settings when access is denied', async () => {
   const { user, controls } = await renderImport({ fakeSettings: { addressBookAccess: 'denied' } });
 

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +43,7 @@ export function ImportPicker({
   const { selectedIds, setSelected } = useSelection();
   const { progress, startImport, cancelImport } = useImport();
   const [typedQuery, setTypedQuery] = useState('');
-  const [failure, setFailure] = useState<{ status: 'outboxFull' | 'failed'; message: string } | null>(null);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const query = useDeferredValue(typedQuery.trim());
   const selectedEntries = useMemo(() => candidates.filter(({ id }) => selectedIds.has(id)), [candidates, selectedIds]);
   const selectedCount = selectedEntries.length;
@@ -71,8 +70,8 @@ export function ImportPicker({
 
     const savedIds = savedChanges.flatMap(({ entryIds }) => entryIds);
     const message = t(`result.${status}`, { completedCount: savedIds.length, totalCount: selectedCount });
-    if (status === 'cancelled') showToast({ message });
-    setFailure(status === 'cancelled' ? null : { status, message });
+    if (status === 'cancelled') showToast({ variant: 'info', message });
+    setFailureMessage(status === 'failed' ? message : null);
     setSelected(savedIds, false);
     onPartialImport();
   }
@@ -92,8 +91,7 @@ export function ImportPicker({
     <Screen header={<StackHeader title={t('title')} />} footer={importButton}>
       <View style={styles.toolbar}>
         <SearchInput value={typedQuery} onChangeText={setTypedQuery} placeholder={t('search')} />
-        {failure?.status === 'outboxFull' && <Banner variant="warning" icon={CloudOff} message={failure.message} />}
-        {failure?.status === 'failed' && <Banner variant="error" message={failure.message} />}
+        {failureMessage && <Banner variant="error" message={failureMessage} />}
         {onExtendAccess && (
           <Banner
             icon={Lock}

@@ -1,9 +1,11 @@
 import BookUser from 'lucide-react-native/icons/book-user';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/lib/theme/metrics';
+import { SyncBanner } from '@/features/sync/components/SyncBanner';
+import { sizes, spacing } from '@/lib/theme/metrics';
 import { PillButton } from '@/ui/controls/PillButton';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { ProgressBar } from '@/ui/feedback/ProgressBar';
@@ -31,24 +33,35 @@ export function ImportProgressView({
 }): ReactElement {
   const { t } = useTranslation('import');
   const { stage, completedCount, totalCount } = progress;
-  const title = t('progress.title');
+  const isWaiting = stage === 'waiting';
+  const title = t(isWaiting ? 'progress.waitingTitle' : 'progress.title');
   useAnnouncement(title);
+
+  // Stop is not in the footer, where the second tap of a double tap on Import would hit it.
   return (
-    <ScrollScreen
-      header={<StackHeader title={t('title')} onBack={onCancel} />}
-      footer={<PillButton variant="secondary" size="large" label={t('progress.stop')} onPress={onCancel} />}
-      contentStyle={styles.content}
-    >
-      <View>
-        <MessageView
-          icon={BookUser}
-          title={title}
-          message={stage === 'reading' ? t('progress.reading') : t('progress.saving', { completedCount, totalCount })}
-        />
-        <ProgressBar label={title} fraction={getOverallFraction(progress)} />
+    <ScrollScreen header={<StackHeader title={t('title')} onBack={onCancel} />}>
+      {isWaiting && <SyncBanner />}
+      <View style={styles.content}>
+        <View>
+          <MessageView
+            icon={isWaiting ? CloudOff : BookUser}
+            title={title}
+            message={t(`progress.${stage}`, { completedCount, totalCount })}
+          />
+          <ProgressBar label={title} fraction={getOverallFraction(progress)} />
+        </View>
+        <PillButton variant="secondary" label={t('progress.stop')} onPress={onCancel} />
       </View>
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center', paddingHorizontal: spacing.xxxl } });
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: sizes.control.large,
+  },
+});

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { AddressBookEntry } from '@/lib/device/addressBook';
 import { useDevice } from '@/lib/device/DeviceContext';
 import { getRegionCode } from '@/lib/i18n/locale';
-import { useAppDispatch } from '@/lib/store/hooks';
+import { useAppStore } from '@/lib/store/hooks';
 
 import { importEntries, type ImportProgress, type ImportResult } from '../model/importEntries';
 
@@ -18,7 +18,7 @@ interface ImportControls {
 /** An import ends with its screen, so it cannot write into the next account after a sign-out. */
 export function useImport(): ImportControls {
   const { addressBook } = useDevice();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -28,8 +28,8 @@ export function useImport(): ImportControls {
     if (controllerRef.current) return null;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const result = await dispatch(
-      importEntries(entries, { addressBook, regionCode: getRegionCode(), signal, onProgress: setProgress }),
+    const result = await store.dispatch(
+      importEntries(entries, { addressBook, regionCode: getRegionCode(), signal, store, onProgress: setProgress }),
     );
     // A completed import keeps its progress on screen during the exit transition.
     if (result.status !== 'completed') {

@@ -2,9 +2,9 @@ import type { AddressBook, AddressBookEntry } from '@/lib/device/addressBook';
 import { LIMITS } from '@/lib/limits';
 import { saveChanges } from '@/lib/store/changes';
 import { selectRecords } from '@/lib/store/selectors';
-import type { AppThunk, RootState } from '@/lib/store/types';
-import { measureStoredBytes, OutboxFullError } from '@/lib/store/writeOutbox';
-import { runSync } from '@/lib/sync/runSync';
+import type { AppStore, AppThunk, RootState } from '@/lib/store/types';
+import { measureStoredBytes } from '@/lib/store/writeOutbox';
+import { runSync, selectCanSync } from '@/lib/sync/runSync';
 import { yieldToEventLoop } from '@/lib/timeSlicing';
 
 import { planImport, type PlannedChange, type SelectedEntry } from './planImport';
@@ -15,13 +15,14 @@ const CHUNK_BYTES = 80_000;
 const MAX_OUTBOX_BYTES = LIMITS.outboxBytes - 500_000;
 
 export interface ImportProgress {
-  stage: 'reading' | 'saving';
+  /** `waiting` lasts while the outbox is full and cannot be sent. */
+  stage: 'reading' | 'saving' | 'waiting';
   completedCount: number;
   totalCount: number;
 }
 
 export interface ImportResult {
-  status: 'completed' | 'cancelled' | 'outboxFull' | 'failed';
+  status: 'completed' | 'cancelled' | 'failed';
   /** Whatever the status, these changes are stored. */
   savedChanges: PlannedChange[];
 }
@@ -30,6 +31,7 @@ interface ImportOptions {
   addressBook: Pick<AddressBook, 'getBirthday'>;
   regionCode: string | null;
   signal: AbortSignal;
+  store: Pick<AppStore, 'getState' | 'subscribe'>;
   onProgress(progress: ImportProgress): void;
 }
 
@@ -64,7 +66,26 @@ function hasOutboxCapacity({ outbox }: RootState): boolean {
   return measureStoredBytes(outbox) < MAX_OUTBOX_BYTES;
 }
 
-function savePlan(plan: PlannedChange[], { signal, onProgress }: ImportOptions): AppThunk<Promise<ImportResult>> {
+/** Resolves once automatic sync has freed capacity in the outbox, or on cancellation. */
+function waitForOutboxCapacity({ store, signal }: ImportOptions): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      const state = store.getState();
+      // A switch of accounts also empties the outbox, but without a valid token.
+      if (selectCanSync(state) && hasOutboxCapacity(state)) stopWaiting();
+    });
+    signal.addEventListener('abort', stopWaiting);
+
+    function stopWaiting(): void {
+      unsubscribe();
+      signal.removeEventListener('abort', stopWaiting);
+      resolve();
+    }
+  });
+}
+
+function savePlan(plan: PlannedChange[], options: ImportOptions): AppThunk<Promise<ImportResult>> {
+  const { signal, onProgress } = options;
   return async (dispatch, getState) => {
     const savedChanges: PlannedChange[] = [];
     while (savedChanges.length < plan.length) {
@@ -74,14 +95,17 @@ function savePlan(plan: PlannedChange[], { signal, onProgress }: ImportOptions):
       // Syncing between chunks keeps the outbox small. After a failure, each attempt may cost a request timeout.
       const canSyncQuickly = savedChanges.length > 0 && getState().syncStatus.failureCount === 0;
       if (canSyncQuickly || !hasOutboxCapacity(getState())) await dispatch(runSync());
+      if (!signal.aborted && !hasOutboxCapacity(getState())) {
+        onProgress({ stage: 'waiting', completedCount: savedChanges.length, totalCount: plan.length });
+        await waitForOutboxCapacity(options);
+      }
       if (signal.aborted) return { status: 'cancelled', savedChanges };
-      if (!hasOutboxCapacity(getState())) return { status: 'outboxFull', savedChanges };
 
       const chunk = takeChunk(plan, savedChanges.length);
       try {
         await dispatch(saveChanges(chunk.map(({ operations }) => operations)));
-      } catch (error) {
-        return { status: error instanceof OutboxFullError ? 'outboxFull' : 'failed', savedChanges };
+      } catch {
+        return { status: 'failed', savedChanges };
       }
       savedChanges.push(...chunk);
     }

@@ -17,6 +17,9 @@ export default {
     title: 'Import läuft …',
     reading: 'Die Angaben werden gelesen',
     saving: '{{completedCount, number}} von {{totalCount, number}} gespeichert',
+    waitingTitle: 'Import pausiert',
+    waiting:
+      '{{completedCount, number}} von {{totalCount, number}} gespeichert. Der Rest folgt, sobald das Handy wieder synchronisieren kann. Lass diese Seite offen.',
     stop: 'Anhalten',
   },
   result: {
@@ -25,8 +28,6 @@ export default {
     updated_one: '{{count, number}} Person aktualisiert',
     updated_other: '{{count, number}} Personen aktualisiert',
     cancelled: 'Angehalten. {{completedCount, number}} von {{totalCount, number}} importiert.',
-    outboxFull:
-      '{{completedCount, number}} von {{totalCount, number}} importiert. Der Rest bleibt ausgewählt: Importiere ihn, sobald das Handy wieder synchronisieren kann.',
     failed:
       '{{completedCount, number}} von {{totalCount, number}} importiert. Der Rest ließ sich nicht speichern und bleibt ausgewählt. Bitte versuch es noch einmal.',
   },

@@ -14,6 +14,9 @@ export default {
     title: 'Importing…',
     reading: 'Reading their details',
     saving: '{{completedCount, number}} of {{totalCount, number}} saved',
+    waitingTitle: 'Import paused',
+    waiting:
+      '{{completedCount, number}} of {{totalCount, number}} saved. The rest follow as soon as this phone can sync again. Keep this screen open.',
     stop: 'Stop',
   },
   result: {
@@ -22,8 +25,6 @@ export default {
     updated_one: '{{count, number}} person updated',
     updated_other: '{{count, number}} people updated',
     cancelled: 'Stopped. {{completedCount, number}} of {{totalCount, number}} imported.',
-    outboxFull:
-      '{{completedCount, number}} of {{totalCount, number}} imported. The rest are still ticked: import them once this phone can sync again.',
     failed:
       '{{completedCount, number}} of {{totalCount, number}} imported. The rest could not be saved and are still ticked. Please try again.',
   },
@@ -44,7 +45,7 @@ export default {
   },
   failed: { title: 'Your address book could not be opened', message: 'Nothing was changed.' },
   firstSync: {
-    title: 'Your people are still loading',
+    title: 'Your contacts are still loading',
     message: 'You can import as soon as they are here, so that nobody is added twice.',
   },
 } as const;
