@@ -6,6 +6,7 @@ import { useRequestWithToast } from '@/features/sync/hooks/useRequest';
 import { useUndoableChange } from '@/features/sync/hooks/useUndoableChange';
 import type { CardSubmission } from '@/lib/api/types';
 import { useDevice } from '@/lib/device/DeviceContext';
+import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
 
 import { buildStateOperation, convertToContactFields } from '../model/visitors';
 
@@ -20,6 +21,7 @@ export function useVisitorActions(): VisitorActions {
   const { getCurrentTime } = useDevice();
   const saveNewContact = useSaveNewContact();
   const applyUndoableChange = useUndoableChange();
+  const guardTap = useDoubleTapGuard();
   const { runRequest } = useRequestWithToast();
 
   function acceptVisitor(visitor: CardSubmission): void {
@@ -31,7 +33,8 @@ export function useVisitorActions(): VisitorActions {
   }
 
   function ignoreVisitor(visitor: CardSubmission): void {
-    applyUndoableChange([buildStateOperation(visitor, 'ignored')], t('visitors.ignored', { name: visitor.name }));
+    const message = t('visitors.ignored', { name: visitor.name });
+    guardTap(() => applyUndoableChange([buildStateOperation(visitor, 'ignored')], message));
   }
 
   return { acceptVisitor, ignoreVisitor };

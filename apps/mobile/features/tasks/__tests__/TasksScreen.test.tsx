@@ -41,6 +41,18 @@ describe('the list', () => {
     expect(screen.queryByText('Completed')).toBeNull();
   });
 
+  it('completes only one task on a double tap', async () => {
+    const { user } = await renderWithTasks([
+      { title: 'Send the deck', dueAt: getDueTimestamp(0) },
+      { title: 'Call back', dueAt: getDueTimestamp(1) },
+    ]);
+
+    await pressCheckbox(user);
+    await user.press(screen.getByRole('checkbox', { name: 'Done: Call back' }));
+
+    expect(screen.getByText('Call back')).toBeOnTheScreen();
+  });
+
   it('asks for a person first when there are no contacts', async () => {
     const { user } = await renderApp({ path: '/tasks' });
 

@@ -6,6 +6,7 @@ import { useAppSelector } from '@/lib/store/hooks';
 import { selectContactChildren } from '@/lib/store/selectors';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { PillButton } from '@/ui/controls/PillButton';
+import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
 import { RowGroup } from '@/ui/lists/RowGroup';
 import { SectionHeading } from '@/ui/lists/SectionHeading';
 
@@ -19,6 +20,7 @@ export function ContactTasks({ contactId }: { contactId: string }): ReactElement
   const { t } = useTranslation('tasks');
   const now = useCurrentTime();
   const tasks = useAppSelector((state) => selectContactChildren(state, contactId).task);
+  const guardTap = useDoubleTapGuard();
   const [editedTask, setEditedTask] = useState<Task | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -36,7 +38,7 @@ export function ContactTasks({ contactId }: { contactId: string }): ReactElement
           <SectionHeading title={t('title')} count={openTasks.length || undefined} />
           <RowGroup>
             {[...openTasks, ...shownDoneTasks].map((task) => (
-              <TaskRow key={task.id} task={task} now={now} onEdit={setEditedTask} />
+              <TaskRow key={task.id} task={task} now={now} guardTap={guardTap} onEdit={setEditedTask} />
             ))}
           </RowGroup>
         </>

@@ -7,6 +7,7 @@ import { useAppDispatch } from '@/lib/store/hooks';
 import { runSync } from '@/lib/sync/runSync';
 import { sizes, spacing } from '@/lib/theme/metrics';
 import { useCurrentTime } from '@/lib/useCurrentTime';
+import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
 import { useBottomPadding } from '@/ui/layout/useBottomPadding';
 import { useRefreshControl } from '@/ui/layout/useRefreshControl';
 import { GroupCell } from '@/ui/lists/RowGroup';
@@ -39,6 +40,7 @@ export function TaskList({ openTasks, onEdit }: { openTasks: Task[]; onEdit(task
   const now = useCurrentTime();
   const { paddingBottom } = useBottomPadding();
   const refreshControl = useRefreshControl(() => dispatch(runSync()));
+  const guardTap = useDoubleTapGuard();
   const items = useMemo(() => listItems(openTasks, now), [openTasks, now]);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -48,7 +50,7 @@ export function TaskList({ openTasks, onEdit }: { openTasks: Task[]; onEdit(task
     }
     return (
       <GroupCell isFirst={item.isFirst} isLast={item.isLast}>
-        <TaskRow hasContactLink task={item.task} now={now} onEdit={onEdit} />
+        <TaskRow hasContactLink task={item.task} now={now} guardTap={guardTap} onEdit={onEdit} />
       </GroupCell>
     );
   }

@@ -26,10 +26,12 @@ interface TaskRowProps {
   now: Date;
   /** Names the person and offers the way to them. */
   hasContactLink?: boolean;
+  /** The list's `useDoubleTapGuard`. */
+  guardTap(action: () => unknown): void;
   onEdit(task: Task): void;
 }
 
-export function TaskRow({ task, now, hasContactLink, onEdit }: TaskRowProps): ReactElement {
+export function TaskRow({ task, now, hasContactLink, guardTap, onEdit }: TaskRowProps): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const showMenu = useActionMenu();
   const { toggleTask, snoozeTask, endSnooze, deleteTask } = useTaskActions();
@@ -72,7 +74,7 @@ export function TaskRow({ task, now, hasContactLink, onEdit }: TaskRowProps): Re
         numberOfLines={3}
         subtitle={<TaskSubtitle task={task} contactName={name} now={now} />}
         leadingControl={
-          <CheckButton label={t('action.check', { title })} isChecked={isDone} onPress={() => void toggleTask(task)} />
+          <CheckButton label={t('action.check', { title })} isChecked={isDone} onPress={() => guardTap(() => toggleTask(task))} />
         }
         trailingControl={
           <RoundButton variant="plain" icon={Ellipsis} label={t('action.menu', { title })} onPress={showTaskMenu} />
