@@ -59,7 +59,7 @@ test('a person is created, described, found, edited and deleted', async ({ app, 
     await clickButton('More actions');
     await clickButton('Delete contact');
     await clickButton('Delete');
-    await expect(page.getByText('No people yet')).toBeVisible();
+    await expect(page.getByText('No contacts yet')).toBeVisible();
     await expect.poll(() => app.fetchRecords()).toMatchObject({ contact: [], note: [], need: [] });
   });
 });

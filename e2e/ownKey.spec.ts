@@ -70,8 +70,8 @@ test('without a saved key, the assistant leads to Settings and sends nothing', a
 
 test('Test tells a wrong key from a wrong model and a wrong address', async ({ page }) => {
   const cases = [
-    [{ key: 'invalid-key' }, 'Your provider did not accept this key.'],
-    [{ model: 'other-model' }, 'Your provider does not offer this model.'],
+    [{ key: 'invalid-key' }, 'Your provider didn’t accept this key.'],
+    [{ model: 'other-model' }, 'Your provider doesn’t offer this model.'],
     [{ baseUrl: `${provider.baseUrl}/other` }, 'No AI provider answers at this address.'],
     [{}, 'Your provider answered'],
   ];

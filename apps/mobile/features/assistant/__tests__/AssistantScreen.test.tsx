@@ -196,7 +196,7 @@ it('points to the Contacts search while offline', async () => {
   const { pressButton } = await renderAssistant({ fakeSettings: { isOnline: false } });
   await screen.findByText('Needs a connection');
 
-  await pressButton('Search Contacts');
+  await pressButton('Search contacts');
 
   expect(screen).toHavePathname('/contacts');
 });

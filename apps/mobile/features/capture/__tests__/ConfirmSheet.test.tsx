@@ -87,7 +87,7 @@ describe('saving', () => {
 
     await app.pressButton('Save');
 
-    expect(await screen.findByText('That could not be saved. Please try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('That couldn’t be saved. Try again.')).toBeOnTheScreen();
     expect(await findField('Company')).toHaveDisplayValue('Kraus & Partner');
   });
 

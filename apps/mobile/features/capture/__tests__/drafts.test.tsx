@@ -91,12 +91,12 @@ describe('submitting', () => {
     expect(app.listExtractionRequests()).toEqual([]);
   });
 
-  it('ignores an extraction that arrives after Fill in myself', async () => {
+  it('ignores an extraction that arrives after Enter manually', async () => {
     const app = await renderCaptureApp();
     let sendResponse;
     app.server.overrides.set(EXTRACT_ROUTE, () => new Promise((resolve) => (sendResponse = resolve)));
     await app.submitSentence();
-    await app.pressButton('Fill in myself');
+    await app.pressButton('Enter manually');
     await app.enterText('Name', 'Ida Brandt');
 
     await act(async () => sendResponse({ route: 'primary', output: EXTRACTION }));

@@ -129,7 +129,7 @@ describe('visitors', () => {
   it('restores an ignored visitor with Undo', async () => {
     const { user } = await renderWithVisitor();
     await pressButton(user, 'Ignore: Noor Haddad');
-    await screen.findByText('No one waiting');
+    await screen.findByText('Nobody waiting');
 
     await pressButton(user, 'Undo');
 

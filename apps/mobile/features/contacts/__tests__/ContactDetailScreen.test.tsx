@@ -101,7 +101,7 @@ describe('the card image', () => {
 
   it('can be retried after a failed download', async () => {
     const { user, server } = await renderWithLena({ fields: { cardImagePath } });
-    await screen.findByText('The card photo could not be loaded.');
+    await screen.findByText('The card photo couldn’t be loaded.');
     server.overrides.set(imageRoute, () => imageBytes);
 
     await pressButton(user, 'Try again');

@@ -60,7 +60,7 @@ describe('a new contact', () => {
 
     await pressButton(user, 'Save');
 
-    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ida Brandt');
   });
 });

@@ -35,7 +35,7 @@ describe('a note', () => {
     controls.isStorageWriteFailing = true;
 
     await pressButton(user, 'Save');
-    await screen.findByText(/could not be saved/);
+    await screen.findByText(/couldn’t be saved/);
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Keeps bees');
   });

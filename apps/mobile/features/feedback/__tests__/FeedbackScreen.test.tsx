@@ -62,7 +62,7 @@ it('offers to send the original when Improve fails', async () => {
 it('queues the feedback offline and sends it on reconnect', async () => {
   const app = await renderWithText(ORIGINAL, { fakeSettings: { isOnline: false } });
   await pressButton(app.user, 'Send feedback');
-  await screen.findByText(/will be sent when you are back online/);
+  await screen.findByText(/will be sent when you’re back online/);
 
   await act(async () => (app.controls.isOnline = true));
 

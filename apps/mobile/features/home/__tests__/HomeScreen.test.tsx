@@ -26,7 +26,7 @@ it('shows progress instead of the empty state during the first sync', async () =
 
   await renderApp({ server, prepare: signInOnNewPhone });
 
-  expect(await screen.findByText('Loading your people…')).toBeOnTheScreen();
+  expect(await screen.findByText('Loading your contacts…')).toBeOnTheScreen();
   expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
 });
 

@@ -81,7 +81,7 @@ it('keeps the selection after a failed save', async () => {
 
   await pressButton(user, 'Import 1 person');
 
-  expect(await screen.findByText(/^0 of 1 imported\. The rest could not be saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^0 of 1 imported\. The rest couldn’t be saved/)).toBeOnTheScreen();
   expect(await screen.findByRole('checkbox', { name: /Ben Sato/ })).toBeChecked();
 });
 

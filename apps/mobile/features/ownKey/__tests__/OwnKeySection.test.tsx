@@ -60,7 +60,7 @@ it('shows the switch as on while a key is stored, whatever the account says', as
 it('asks for the key again when the stored one is unreadable', async () => {
   await renderSettings({ prepare: ({ secureStorage }) => secureStorage.setSecret('aiSettings', '{') });
 
-  expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be read/)).toBeOnTheScreen();
 });
 
 it('saves the values with a normalized base URL', async () => {

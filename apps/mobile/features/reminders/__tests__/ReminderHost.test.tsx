@@ -35,7 +35,7 @@ describe('scheduling', () => {
   it('schedules tasks and birthdays at launch', async () => {
     const { controls } = await renderScheduledApp();
 
-    expect(listScheduledTitles(controls)).toEqual(['Send the deck', 'Lena Kraus has a birthday today']);
+    expect(listScheduledTitles(controls)).toEqual(['Send the deck', 'Lena Kraus’s birthday is today']);
   });
 
   it('cancels the reminder of a completed task even when the app leaves the foreground at once', async () => {
@@ -44,7 +44,7 @@ describe('scheduling', () => {
     await user.press(screen.getByRole('checkbox', { name: 'Done: Send the deck' }));
     await emitAppState('background');
 
-    expect(listScheduledTitles(controls)).toEqual(['Lena Kraus has a birthday today']);
+    expect(listScheduledTitles(controls)).toEqual(['Lena Kraus’s birthday is today']);
   });
 
   it('schedules again on foreground', async () => {

@@ -86,7 +86,7 @@ it('keeps the form when the image cannot be stored', async () => {
 
   await pressButton(user, 'Save');
 
-  expect(await screen.findByText('That could not be saved. Please try again.')).toBeOnTheScreen();
+  expect(await screen.findByText('That couldn’t be saved. Try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lena Kraus');
 });
 
@@ -102,7 +102,7 @@ it('keeps the image for manual entry when no text is found', async () => {
 
 it('reads again after a failed recognition', async () => {
   const { user, controls } = await renderReadCard({ fakeSettings: { recognitionResult: 'failure' } });
-  await screen.findByText('The card could not be read.');
+  await screen.findByText('The card couldn’t be read.');
   controls.recognitionResult = 'card';
 
   await pressButton(user, 'Try again');
@@ -126,7 +126,7 @@ it('says when the camera cannot be opened', async () => {
 
   await pressButton(user, 'Take photo');
 
-  expect(await screen.findByText(/^The camera could not be opened/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The camera couldn’t be opened/)).toBeOnTheScreen();
 });
 
 describe('when the camera is denied', () => {

@@ -47,6 +47,6 @@ it('shows the progress of the first sync', async () => {
   await renderApp({ server, operations, prepare: stallAfterFirstPage });
 
   expect(
-    await screen.findByRole('progressbar', { name: 'Loading your people…', value: { now: 50 } }),
+    await screen.findByRole('progressbar', { name: 'Loading your contacts…', value: { now: 50 } }),
   ).toBeOnTheScreen();
 });

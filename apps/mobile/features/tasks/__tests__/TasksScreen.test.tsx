@@ -162,7 +162,7 @@ describe('the sheet', () => {
 
     await pressButton(user, 'Save');
 
-    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Ask about Graz')).toBeOnTheScreen();
   });
 

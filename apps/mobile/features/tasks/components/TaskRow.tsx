@@ -74,7 +74,11 @@ export function TaskRow({ task, now, hasContactLink, guardTap, onEdit }: TaskRow
         numberOfLines={3}
         subtitle={<TaskSubtitle task={task} contactName={name} now={now} />}
         leadingControl={
-          <CheckButton label={t('action.check', { title })} isChecked={isDone} onPress={() => guardTap(() => toggleTask(task))} />
+          <CheckButton
+            label={t('action.check', { title })}
+            isChecked={isDone}
+            onPress={() => guardTap(() => toggleTask(task))}
+          />
         }
         trailingControl={
           <RoundButton variant="plain" icon={Ellipsis} label={t('action.menu', { title })} onPress={showTaskMenu} />

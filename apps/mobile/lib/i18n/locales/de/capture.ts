@@ -17,7 +17,7 @@ export default {
   valueChangeLabel: 'Ändert sich von {{oldValue}} zu {{newValue}}',
   field: {
     name: 'Name',
-    role: 'Rolle',
+    role: 'Position',
     company: 'Firma',
     homeCity: 'Wohnt in',
     familyLocation: 'Familie in',
@@ -26,7 +26,7 @@ export default {
     email: 'E-Mail',
     task: 'Aufgabe',
   },
-  needPlaceholder: { seek: 'Was braucht die Person?', offer: 'Wobei kann sie helfen?' },
+  needPlaceholder: { seek: 'Was braucht die Person?', offer: 'Wobei kann die Person helfen?' },
   person: {
     new: 'Neuer Kontakt',
     existing: 'Schon in deinen Kontakten',

@@ -22,17 +22,17 @@ export default {
   remove: 'Entfernen',
   retry: 'Erneut versuchen',
   save: 'Speichern',
-  saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
+  saveFailed: 'Das ließ sich nicht speichern. Versuch es noch einmal.',
   tooLong: 'Verwende höchstens {{limit, number}} Zeichen.',
   invalid: {
-    required: 'Bitte fülle dieses Feld aus.',
+    required: 'Fülle dieses Feld aus.',
     email: 'Gib eine E-Mail-Adresse wie name@example.com ein.',
     phone: 'Gib eine Telefonnummer mit mindestens 3 Ziffern ein.',
   },
   aiError: {
     ownProviderFailed: 'Dein KI-Anbieter hat nicht geantwortet',
     ownKeyRequired:
-      'Dieses Konto nutzt einen eigenen KI-Schlüssel. Trage ihn auf diesem Handy in den Einstellungen ein.',
+      'Dieses Konto nutzt einen eigenen KI-Schlüssel. Trag ihn auf diesem Handy in den Einstellungen ein.',
     offline: 'Dafür brauchst du eine Verbindung',
     timeout: 'Das hat zu lange gedauert',
     rateLimited: 'Du hast das Limit von 600 KI-Anfragen pro Stunde erreicht',

@@ -84,14 +84,14 @@ export default {
     choose: 'Welche Nummer?',
     missing: 'Noch keine Telefonnummer',
     add: 'Telefonnummer hinzufügen',
-    unavailable: 'Dieses Gerät kann den Anruf nicht starten.',
+    unavailable: 'Dieses Handy kann den Anruf nicht starten.',
   },
   emails: {
     action: 'E-Mail',
     choose: 'Welche Adresse?',
     missing: 'Noch keine E-Mail-Adresse',
     add: 'E-Mail-Adresse hinzufügen',
-    unavailable: 'Es ist keine Mail-App eingerichtet.',
+    unavailable: 'Es ist keine E-Mail-App eingerichtet.',
   },
   missing: {
     title: 'Diese Person wurde gelöscht',
@@ -105,7 +105,7 @@ export default {
     removed: 'Kartenfoto entfernt',
     loading: 'Kartenfoto wird geladen …',
     offline: 'Das Kartenfoto wird geladen, sobald du wieder online bist.',
-    failed: 'Das Kartenfoto konnte nicht geladen werden.',
+    failed: 'Das Kartenfoto ließ sich nicht laden.',
   },
   need: {
     add: 'Gesuch oder Angebot',

@@ -5,7 +5,7 @@ export default {
   title: 'Feedback',
   question: 'Was sollte besser laufen?',
   invitation: 'Sag es uns',
-  hint: 'Tipp oder sprich es ein. Es muss nicht perfekt sein.',
+  hint: 'Schreib oder diktiere es. Es muss nicht perfekt sein.',
   label: 'Dein Feedback',
   placeholder: 'Eine Idee, ein Problem, etwas, das dir fehlt …',
   required: 'Schreib oder sag zuerst etwas.',

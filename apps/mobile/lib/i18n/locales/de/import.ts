@@ -20,16 +20,16 @@ export default {
     waitingTitle: 'Import pausiert',
     waiting:
       '{{completedCount, number}} von {{totalCount, number}} gespeichert. Der Rest folgt, sobald das Handy wieder synchronisieren kann. Lass diese Seite offen.',
-    stop: 'Anhalten',
+    stop: 'Abbrechen',
   },
   result: {
     created_one: '{{count, number}} Person hinzugefügt',
     created_other: '{{count, number}} Personen hinzugefügt',
     updated_one: '{{count, number}} Person aktualisiert',
     updated_other: '{{count, number}} Personen aktualisiert',
-    cancelled: 'Angehalten. {{completedCount, number}} von {{totalCount, number}} importiert.',
+    cancelled: 'Abgebrochen. {{completedCount, number}} von {{totalCount, number}} importiert.',
     failed:
-      '{{completedCount, number}} von {{totalCount, number}} importiert. Der Rest ließ sich nicht speichern und bleibt ausgewählt. Bitte versuch es noch einmal.',
+      '{{completedCount, number}} von {{totalCount, number}} importiert. Der Rest ließ sich nicht speichern und bleibt ausgewählt. Versuch es noch einmal.',
   },
   denied: {
     title: 'Kein Zugriff auf dein Adressbuch',
@@ -38,17 +38,17 @@ export default {
   limited: {
     emptyTitle: 'Noch keine Kontakte freigegeben',
     message: 'Wellmet sieht nur die Kontakte, die du freigibst.',
-    action: 'Mehr wählen',
+    action: 'Weitere wählen',
   },
   empty: {
     title: 'Dein Adressbuch ist leer',
     message: 'Auf diesem Handy gibt es niemanden zum Importieren.',
     scan: 'Karte scannen',
-    manual: 'Selbst eintippen',
+    manual: 'Selbst ausfüllen',
   },
   failed: { title: 'Dein Adressbuch ließ sich nicht öffnen', message: 'Es wurde nichts geändert.' },
   firstSync: {
-    title: 'Deine Kontakte laden noch',
+    title: 'Deine Kontakte werden noch geladen',
     message: 'Sobald sie da sind, kannst du importieren. So wird niemand doppelt angelegt.',
   },
 } satisfies Translation<typeof english>;

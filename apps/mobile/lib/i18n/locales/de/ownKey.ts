@@ -9,7 +9,7 @@ export default {
     defaultProvider: 'KI-Anfragen laufen über Wellmet',
   },
   footnote:
-    'Dein Schlüssel bleibt auf diesem Handy. Deine Kontakte und Notizen werden weiter mit dem Wellmet-Server synchronisiert.',
+    'Dein Schlüssel bleibt auf diesem Handy. Deine Kontakte und Notizen werden weiterhin mit dem Wellmet-Server synchronisiert.',
   field: { baseUrl: 'Basis-URL', model: 'Modell', key: 'Schlüssel' },
   placeholder: { baseUrl: 'https://ki.example.org/v1', model: 'Name des Modells', key: 'Schlüssel einfügen' },
   showKey: 'Schlüssel anzeigen',
@@ -26,7 +26,7 @@ export default {
   testResult: {
     ok: 'Dein Anbieter hat geantwortet',
     wrongKey: 'Dein Anbieter hat diesen Schlüssel abgelehnt.',
-    wrongModel: 'Dein Anbieter hat dieses Modell nicht.',
+    wrongModel: 'Dein Anbieter bietet dieses Modell nicht an.',
     wrongAddress: 'Unter dieser Adresse antwortet kein KI-Anbieter. Oft endet sie auf /v1.',
     unreachable: 'Diese Adresse ist nicht erreichbar. Prüfe sie und deine Verbindung.',
     rateLimited: 'Dein Limit oder Guthaben beim Anbieter ist aufgebraucht.',

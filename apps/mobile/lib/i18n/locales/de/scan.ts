@@ -29,8 +29,8 @@ export default {
     retry: 'Nochmal',
     reading: 'Liest …',
     noText: 'Kein Text gefunden. Pass den Rahmen an oder dreh das Foto.',
-    failed: 'Die Karte konnte nicht gelesen werden.',
-    enterManually: 'Selbst eintippen',
+    failed: 'Die Karte ließ sich nicht lesen.',
+    enterManually: 'Selbst ausfüllen',
   },
   form: {
     title: 'Angaben prüfen',

@@ -5,8 +5,8 @@ export default {
   title: 'Einstellungen',
   appSection: 'App',
   dataSection: 'Deine Daten',
-  language: { title: 'Sprache', system: 'System', en: 'English', de: 'Deutsch' },
-  appearance: { title: 'Darstellung', system: 'System', light: 'Hell', dark: 'Dunkel' },
+  language: { title: 'Sprache', system: 'Automatisch', en: 'English', de: 'Deutsch' },
+  appearance: { title: 'Darstellung', system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
   dictation: {
     title: 'Diktieren',
     pickerTitle: 'Diktiersprache',
@@ -22,9 +22,9 @@ export default {
     title: 'Erinnerungen',
     tasks: 'Fällige Aufgaben',
     birthdays: 'Geburtstage',
-    undetermined: 'Erinnerungen brauchen Mitteilungen.',
+    undetermined: 'Erlaube Mitteilungen, um erinnert zu werden.',
     allow: 'Erlauben',
-    denied: 'Mitteilungen sind für Wellmet aus.',
+    denied: 'Mitteilungen sind für Wellmet ausgeschaltet.',
   },
   export: {
     title: 'Daten exportieren',
@@ -35,8 +35,8 @@ export default {
     preparing: 'Deine Datei wird erstellt …',
   },
   privacy:
-    'Keine Werbung, und deine Daten werden nie verkauft. Kontakte, Notizen und Kartenfotos werden mit dem Wellmet-Server synchronisiert. KI-Anfragen enthalten die nötigen Notizen. Sprache und Kartentext werden auf diesem Handy erkannt, deine Stimme verlässt es nie.',
-  needsConnection: 'Braucht eine Verbindung',
+    'Keine Werbung, und deine Daten werden nie verkauft. Kontakte, Notizen und Kartenfotos werden mit dem Wellmet-Server synchronisiert. KI-Anfragen enthalten die nötigen Notizen. Diktate und Kartentext werden auf diesem Handy erkannt, deine Stimme verlässt es nie.',
+  needsConnection: 'Dafür brauchst du eine Verbindung',
   deletion: {
     action: 'Konto löschen',
     title: 'Dein Konto löschen?',

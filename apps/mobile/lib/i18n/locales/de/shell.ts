@@ -6,11 +6,11 @@ export default {
   notFound: {
     title: 'Diese Seite gibt es nicht',
     message: 'Der Link ist vielleicht veraltet oder unvollständig.',
-    action: 'Zum Start',
+    action: 'Zur Startseite',
   },
   crash: { title: 'Etwas ist schiefgelaufen', message: 'Alles, was du gespeichert hast, ist noch da.' },
   storageError: {
     title: 'Deine Notizen ließen sich nicht öffnen',
-    message: 'Nichts wurde geändert oder gelöscht. Versuche es noch einmal oder starte dein Handy neu.',
+    message: 'Nichts wurde geändert oder gelöscht. Versuch es noch einmal oder starte dein Handy neu.',
   },
 } satisfies Translation<typeof english>;

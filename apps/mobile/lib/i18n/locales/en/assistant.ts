@@ -35,7 +35,7 @@ export default {
   },
   showMore: 'Show {{count}} more',
   saved: 'Saved. I’ll remember that.',
-  searchContacts: 'Search Contacts',
+  searchContacts: 'Search contacts',
   clear: {
     action: 'Clear history',
     title: 'Clear the chat history?',

@@ -3,7 +3,7 @@ export default {
   title: 'Check before saving',
   extracting: 'Reading your sentence…',
   textKept: 'Your sentence is kept as a draft.',
-  fillInManually: 'Fill in myself',
+  fillInManually: 'Enter manually',
   later: 'Later',
   withoutAi: 'Filled in without AI, so take a quick look.',
   showAll: 'Show all',
@@ -45,7 +45,7 @@ export default {
     phone: 'A person can have at most {{limit}} phone numbers.',
     email: 'A person can have at most {{limit}} email addresses.',
   },
-  tooManyNeeds: 'Keep at most {{limit}} things that they look for or offer.',
+  tooManyNeeds: 'Keep at most {{limit}} things they’re looking for or offering.',
   closeQuestion: {
     message: 'Your sentence stays on Home as a draft, without the changes you made here.',
     confirm: 'Keep only the sentence',

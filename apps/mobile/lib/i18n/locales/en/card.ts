@@ -28,7 +28,7 @@ export default {
     replace: 'Replace link',
     replaceTitle: 'Replace your link?',
     replaceMessage:
-      'The old link and its QR code stop working, also on a pass in your Wallet. People who left their details stay in your list.',
+      'The old link and its QR code stop working, including on a pass in your Wallet. People who left their details stay in your list.',
     replaceConfirm: 'Replace my link',
     replaced: 'Your new link is ready',
     replacedUnsynced: 'Link replaced. The new one appears after the next sync.',
@@ -36,7 +36,7 @@ export default {
   qr: {
     enlarge: 'Show QR code full screen',
     title: 'Scan to connect',
-    mode: 'Kind of QR code',
+    mode: 'Type of QR code',
     link: {
       label: 'Swap details',
       image: 'QR code of your link',
@@ -54,7 +54,7 @@ export default {
   },
   visitors: {
     title: 'Left their details',
-    emptyTitle: 'No one waiting',
+    emptyTitle: 'Nobody waiting',
     emptyMessage:
       'People who scan your code and leave their details appear here. No signal? Tap the code for one that works offline.',
     accept: 'Accept as contact',

@@ -19,10 +19,10 @@ export default {
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
-  saveFailed: 'That could not be saved. Please try again.',
+  saveFailed: 'That couldn’t be saved. Try again.',
   tooLong: 'Use at most {{limit, number}} characters.',
   invalid: {
-    required: 'Please fill this in.',
+    required: 'Fill this in.',
     email: 'Enter an email address like name@example.com.',
     phone: 'Enter a phone number with at least 3 digits.',
   },
@@ -31,7 +31,7 @@ export default {
     ownKeyRequired: 'This account uses its own AI key. Add the key in Settings on this phone.',
     offline: 'Needs a connection',
     timeout: 'That took too long',
-    rateLimited: 'You have reached the limit of 600 AI requests an hour',
+    rateLimited: 'You’ve reached the limit of 600 AI requests an hour',
     unauthorized: 'Sign in again to continue',
     unavailable: 'That isn’t working right now',
   },
@@ -40,7 +40,7 @@ export default {
   need: { seek: 'Looking for', offer: 'Offers' },
   unsavedChanges: {
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message: 'What you entered here hasn’t been saved.',
     keepEditing: 'Keep editing',
   },
   date: {

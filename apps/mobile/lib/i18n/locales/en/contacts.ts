@@ -12,7 +12,7 @@ export default {
     importHint: 'Choose people from your address book',
   },
   empty: {
-    title: 'No people yet',
+    title: 'No contacts yet',
     message: 'Choose people from your address book, or scan a business card you were given.',
   },
   search: {
@@ -87,11 +87,11 @@ export default {
     choose: 'Which address?',
     missing: 'No email address yet',
     add: 'Add an email address',
-    unavailable: 'No mail app is set up.',
+    unavailable: 'No email app is set up.',
   },
   missing: {
     title: 'This person was deleted',
-    message: 'They are no longer in your contacts.',
+    message: 'They’re no longer in your contacts.',
     action: 'Show contacts',
   },
   cardImage: {
@@ -101,7 +101,7 @@ export default {
     removed: 'Card photo removed',
     loading: 'Loading the card photo…',
     offline: 'The card photo will load when you’re back online.',
-    failed: 'The card photo could not be loaded.',
+    failed: 'The card photo couldn’t be loaded.',
   },
   need: {
     add: 'Add a need or offer',

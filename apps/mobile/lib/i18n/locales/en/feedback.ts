@@ -4,7 +4,7 @@ export default {
   invitation: 'Tell us',
   hint: 'Type it or say it. It doesn’t need to be polished.',
   label: 'Your feedback',
-  placeholder: 'An idea, a problem, something you miss…',
+  placeholder: 'An idea, a problem, something that’s missing…',
   required: 'Write or say something first.',
   improve: 'Improve',
   improving: 'Improving…',
@@ -21,7 +21,7 @@ export default {
     title: 'Thank you',
     sending: 'Your feedback is on its way.',
     sent: 'Your feedback has reached us.',
-    offline: 'Your feedback is saved and will be sent when you are back online.',
+    offline: 'Your feedback is saved and will be sent when you’re back online.',
     delayed: 'Your feedback is saved and will be sent as soon as Wellmet can sync again.',
   },
 } as const;

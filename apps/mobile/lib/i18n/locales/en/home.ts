@@ -8,7 +8,7 @@ export default {
     import: 'Import',
   },
   noNotes: {
-    title: 'Your people are here. Now add what you know.',
+    title: 'Your contacts are here. Now add what you know.',
     message: 'Write one sentence about what someone is looking for or offers, and Wellmet finds who can help whom.',
   },
 } as const;

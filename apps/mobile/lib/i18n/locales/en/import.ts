@@ -26,7 +26,7 @@ export default {
     updated_other: '{{count, number}} people updated',
     cancelled: 'Stopped. {{completedCount, number}} of {{totalCount, number}} imported.',
     failed:
-      '{{completedCount, number}} of {{totalCount, number}} imported. The rest could not be saved and are still ticked. Please try again.',
+      '{{completedCount, number}} of {{totalCount, number}} imported. The rest couldn’t be saved and are still ticked. Try again.',
   },
   denied: {
     title: 'No access to your contacts',
@@ -43,7 +43,7 @@ export default {
     scan: 'Scan a card',
     manual: 'Enter manually',
   },
-  failed: { title: 'Your address book could not be opened', message: 'Nothing was changed.' },
+  failed: { title: 'Your address book couldn’t be opened', message: 'Nothing was changed.' },
   firstSync: {
     title: 'Your contacts are still loading',
     message: 'You can import as soon as they are here, so that nobody is added twice.',

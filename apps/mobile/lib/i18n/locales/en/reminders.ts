@@ -1,7 +1,7 @@
 export default {
   channelName: 'Reminders',
   birthday: {
-    title: '{{name}} has a birthday today',
+    title: '{{name}}’s birthday is today',
     body: 'A good day to get in touch.',
     bodyWithAge: 'Turning {{age}}. A good day to get in touch.',
   },

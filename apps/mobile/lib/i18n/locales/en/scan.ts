@@ -7,8 +7,8 @@ export default {
     camera: 'Take photo',
     library: 'Choose from library',
     failed: {
-      camera: 'The camera could not be opened. Try again, or choose a photo.',
-      library: 'That photo could not be opened. Try another one.',
+      camera: 'The camera couldn’t be opened. Try again, or choose a photo.',
+      library: 'That photo couldn’t be opened. Try another one.',
     },
   },
   denied: {
@@ -19,14 +19,14 @@ export default {
     title: 'Crop the card',
     photo: 'Your photo, with a frame for the card. To read all of it without dragging, choose “Whole photo”.',
     rotate: 'Rotate',
-    rotationFailed: 'The photo could not be rotated.',
+    rotationFailed: 'The photo couldn’t be rotated.',
     selectAll: 'Whole photo',
     retake: { camera: 'Retake', library: 'Other photo' },
     read: 'Read card',
     retry: 'Try again',
     reading: 'Reading…',
     noText: 'No text found. Adjust the frame or rotate the photo.',
-    failed: 'The card could not be read.',
+    failed: 'The card couldn’t be read.',
     enterManually: 'Enter manually',
   },
   form: {

@@ -12,7 +12,7 @@ export default {
       'The microphone is hidden: this phone can’t recognise this language without sending your voice to a server.',
     download: 'Download language',
     notInstalled: 'The microphone appears once this language is on your phone.',
-    downloadStarted: 'Your phone is fetching the language.',
+    downloadStarted: 'Your phone is downloading the language.',
   },
   feedback: 'Send feedback',
   reminders: {
@@ -32,7 +32,7 @@ export default {
     preparing: 'Preparing your file…',
   },
   privacy:
-    'No ads, and your data is never sold. Your people, notes and card photos sync with the Wellmet server. AI requests include the notes they need. Speech and card text are recognised on this phone, and your voice never leaves it.',
+    'No ads, and your data is never sold. Your contacts, notes and card photos sync with the Wellmet server. AI requests include the notes they need. Speech and card text are recognised on this phone, and your voice never leaves it.',
   needsConnection: 'Needs a connection',
   deletion: {
     action: 'Delete account',

@@ -46,7 +46,7 @@ export default {
   },
   noContacts: {
     title: 'Every task is for a person',
-    message: 'Add someone you have met, then note what you want to do for them.',
+    message: 'Add someone you’ve met, then note what you want to do for them.',
     action: 'Add a person',
   },
 } as const;
