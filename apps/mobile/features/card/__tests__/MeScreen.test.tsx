@@ -12,8 +12,8 @@ async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));
 }
 
-function addVisitor(server) {
-  const fields = { ...VISITOR, slug: 'k7m2xq9d', state: 'pending', createdAt: new Date().toISOString() };
+function addVisitor(server, name = VISITOR.name) {
+  const fields = { ...VISITOR, name, slug: 'k7m2xq9d', state: 'pending', createdAt: new Date().toISOString() };
   server.getRecords(server.createSession(OWNER_EMAIL).token).writeRecord('cardSubmission', randomUUID(), fields);
 }
 
@@ -124,6 +124,18 @@ describe('visitors', () => {
     await advanceTime(10_000);
 
     expect(listServerRecords('cardSubmission')).toMatchObject([{ state: 'ignored' }]);
+  });
+
+  it('ignores only one visitor on a double tap', async () => {
+    const server = createServer();
+    addVisitor(server);
+    addVisitor(server, 'Ida Brandt');
+    const { user } = await renderApp({ path: '/me', server });
+
+    await pressButton(user, 'Ignore: Noor Haddad');
+    await pressButton(user, 'Ignore: Ida Brandt');
+
+    expect(screen.getByText('Ida Brandt')).toBeOnTheScreen();
   });
 
   it('restores an ignored visitor with Undo', async () => {
