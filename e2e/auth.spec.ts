@@ -45,6 +45,20 @@ test('a used link explains itself and leads to a new one', async ({ app, page })
   await expect(page.getByRole('button', { name: 'Email me a sign-in link' })).toBeVisible();
 });
 
+test('a link opened during a session switches the account on request', async ({ app, page }) => {
+  const email = `${randomUUID()}@example.com`;
+  await app.callApi('POST', '/auth/magic', { email, locale: 'en' });
+  const { linkToken } = await app.callApi('GET', `/dev/mail?to=${email}`);
+  await app.createAccount();
+  await app.open(`/sign-in-link?token=${linkToken}`);
+
+  await page.getByRole('button', { name: 'Switch account' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your card' })).toBeVisible();
+  await expect(page.getByLabel('Email', { exact: true })).toHaveValue(email);
+});
+
 test('an expired session signs in again from the banner', async ({ app, page }) => {
   await app.createAccount();
   await app.callApi('POST', '/auth/logout');

@@ -20,3 +20,13 @@ test('improved and edited feedback reaches the server with its sources', async (
     { original: ORIGINAL, aiDraft, sent: `${aiDraft} Thanks!` },
   ]);
 });
+
+test('a double tap on Send shows the confirmation', async ({ app, page }) => {
+  await app.createAccount();
+  await app.open('/feedback');
+  await page.getByRole('textbox', { name: 'Your feedback' }).fill(ORIGINAL);
+
+  await page.getByRole('button', { name: 'Send feedback' }).dblclick();
+
+  await expect(page.getByText('Your feedback has reached us.')).toBeVisible();
+});

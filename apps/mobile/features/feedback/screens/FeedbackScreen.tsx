@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/ui/controls/PillButton';
 import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { ScrollScreen } from '@/ui/layout/ScrollScreen';
-import { navigateBack, StackHeader } from '@/ui/layout/StackHeader';
+import { StackHeader } from '@/ui/layout/StackHeader';
 
 import { FeedbackEditor } from '../components/FeedbackEditor';
 import { FeedbackThanks } from '../components/FeedbackThanks';
@@ -12,7 +12,7 @@ import { VersionPicker } from '../components/VersionPicker';
 import { useFeedbackForm } from '../hooks/useFeedbackForm';
 
 export function FeedbackScreen(): ReactElement {
-  const { t } = useTranslation(['feedback', 'common']);
+  const { t } = useTranslation('feedback');
   const form = useFeedbackForm();
   const { feedbackId, hasSuggestion, texts, sendFeedback } = form;
   const header = <StackHeader title={t('title')} />;
@@ -20,10 +20,7 @@ export function FeedbackScreen(): ReactElement {
 
   if (feedbackId) {
     return (
-      <ScrollScreen
-        header={header}
-        footer={<PillButton size="large" label={t('common:done')} onPress={navigateBack} />}
-      >
+      <ScrollScreen header={header}>
         <FeedbackThanks feedbackId={feedbackId} />
       </ScrollScreen>
     );

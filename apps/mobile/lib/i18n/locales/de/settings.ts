@@ -41,7 +41,7 @@ export default {
     action: 'Konto löschen',
     title: 'Dein Konto löschen?',
     message:
-      'Damit löschst du {{email}} mit allen Kontakten, Notizen, Aufgaben und Kartenfotos. Dein Kartenlink gilt nicht mehr. Andere Handys behalten ihre Offline-Kopie, bis du dich dort abmeldest. Das lässt sich nicht rückgängig machen. Exportiere vorher, wenn du eine Kopie möchtest.',
+      'Damit löschst du {{email}} mit allen Kontakten, Notizen, Aufgaben und Kartenfotos. Dein Kartenlink gilt nicht mehr. Das lässt sich nicht rückgängig machen. Exportiere vorher, wenn du eine Kopie möchtest.\n\nAndere Handys behalten ihre Offline-Kopie, bis du dich dort abmeldest.',
     confirm: 'Alles löschen',
     done: 'Dein Konto wurde gelöscht',
   },

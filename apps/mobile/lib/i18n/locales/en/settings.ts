@@ -38,7 +38,7 @@ export default {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'This deletes {{email}} with all contacts, notes, tasks and card photos. Your card link stops working. Other phones keep their offline copy until you sign out there. It can’t be undone, so export first if you want a copy.',
+      'This deletes {{email}} with all contacts, notes, tasks and card photos. Your card link stops working. It can’t be undone, so export first if you want a copy.\n\nOther phones keep their offline copy until you sign out there.',
     confirm: 'Delete everything',
     done: 'Your account was deleted',
   },
