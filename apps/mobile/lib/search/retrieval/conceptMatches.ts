@@ -10,12 +10,19 @@ import type { Question } from './question';
 /** `reading` is the interpretation of the question that `need` matched. */
 export type ConceptMatch = { score: number; need: IndexedNeed; reading: Meaning };
 
-type Reading = { meaning: Meaning; maxContactCount: number; scaleScore(needScore: number): number };
+/** A fallback reading gives candidates only, so it is skipped once there are enough of them. */
+type Reading = {
+  meaning: Meaning;
+  maxContactCount: number;
+  isFallback?: boolean;
+  scaleScore(needScore: number): number;
+};
 
 /** Just below the threshold of an intro, so that an offer with an inferred concept answers a question. */
 export const MIN_ANSWER_SCORE = WEIGHT.inferred;
 const MIN_CONCEPT_SCORE = 0.35;
-const MAX_CONTACT_COUNT = { question: 60, searchTerm: 30, inferred: 8 };
+const MAX_CONTACT_COUNT = { question: 45, searchTerm: 20, inferred: 8 };
+const SUFFICIENT_CANDIDATE_COUNT = 30;
 const SEARCH_TERM_WEIGHT = 0.9;
 /** A role counts less once the contact's offers say what exactly they do. */
 const SUPERSEDED_ROLE_WEIGHT = 0.9;
@@ -68,6 +75,7 @@ function listInferredReadings(question: Question): Reading[] {
     .map(({ concept, evidence }) => ({
       meaning: createConceptMeaning(concept, meaning),
       maxContactCount: MAX_CONTACT_COUNT.inferred,
+      isFallback: evidence < minEvidence,
       scaleScore(needScore) {
         const share = (needScore * evidence) / maxEvidence;
         const isAnswer = evidence >= minEvidence && needScore >= MIN_ANSWER_SCORE;
@@ -112,7 +120,8 @@ export function matchConcepts(
   isEligible: (contactId: string) => boolean,
 ): Map<string, ConceptMatch> {
   const matches = new Map<string, ConceptMatch>();
-  for (const { meaning, maxContactCount, scaleScore } of listReadings(question)) {
+  for (const { meaning, maxContactCount, isFallback, scaleScore } of listReadings(question)) {
+    if (isFallback && matches.size >= SUFFICIENT_CANDIDATE_COUNT) continue;
     const found = needIndex.findMatches({
       meaning,
       kind: question.needKind,

@@ -15,7 +15,7 @@ const GENERIC_WORD_WEIGHT = 0.25;
 const ABSENT_WORD_WEIGHT = 0.65;
 const SYNONYM_SCORE = 0.9;
 /** Contacts are collected from the rarest words until there are this many. Commoner words only add to their scores. */
-const MAX_CONTACT_COUNT = 250;
+const MAX_CONTACT_COUNT = 150;
 
 type Coverage = {
   /** The contacts that have the rarest words. */
