@@ -6,7 +6,10 @@ export function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function createDraft(text: string, contactId: string | null = null): AppThunk<Promise<Draft>> {
+export function createDraft(
+  text: string,
+  { contactId = null, extraOperations }: Partial<Pick<Draft, 'contactId' | 'extraOperations'>> = {},
+): AppThunk<Promise<Draft>> {
   return async (dispatch, _getState, { adapters }) => {
     const draft: Draft = {
       id: adapters.generateId(),
@@ -15,6 +18,7 @@ export function createDraft(text: string, contactId: string | null = null): AppT
       timeZone: getTimeZone(),
       origin: 'capture',
       contactId,
+      extraOperations,
     };
     await dispatch(saveDraft(draft));
     return draft;
@@ -27,4 +31,8 @@ export function saveDraft(draft: Draft): AppThunk {
 
 export function removeDraft(draftId: string): AppThunk {
   return writeOutbox(outboxActions.draftRemoved(draftId));
+}
+
+export function saveUnsentText(text: string): AppThunk {
+  return appendToOutbox(outboxActions.unsentTextChanged(text));
 }

@@ -35,7 +35,7 @@ export function ToastView({ edge }: { edge: 'top' | 'bottom' }): ReactElement | 
     <KeyboardStickyView
       enabled={edge === 'bottom'}
       offset={{ opened: keyboardOverlap }}
-      style={[styles.anchor, position]}
+      style={[styles.anchor, position, !action && styles.passThrough]}
     >
       <Animated.View key={message} entering={FadeIn.duration(durations.normal)} style={styles.toast}>
         <LineIcon icon={ICONS[variant]} tone="toastForeground" />
@@ -56,6 +56,7 @@ export function ToastView({ edge }: { edge: 'top' | 'bottom' }): ReactElement | 
 
 const useStyles = createThemedStyles((colors) => ({
   anchor: { position: 'absolute', left: spacing.page, right: spacing.page },
+  passThrough: { pointerEvents: 'none' },
   toast: {
     minHeight: sizes.control.large,
     flexDirection: 'row',

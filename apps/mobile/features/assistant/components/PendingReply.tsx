@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAiErrorMessage } from '@/lib/ai/useAiErrorMessage';
+import { useAiErrorRemedy } from '@/lib/ai/useAiErrorRemedy';
 import { spacing } from '@/lib/theme/metrics';
 import { PillButton } from '@/ui/controls/PillButton';
 import { Banner } from '@/ui/feedback/Banner';
@@ -26,6 +27,7 @@ export function PendingReply({
 }: PendingReplyProps): ReactElement {
   const { t } = useTranslation(['assistant', 'common']);
   const getAiErrorMessage = useAiErrorMessage();
+  const remedy = useAiErrorRemedy(aiError);
 
   if (status !== 'failed') {
     return (
@@ -35,7 +37,6 @@ export function PendingReply({
     );
   }
 
-  const isOwnKeyError = aiError?.kind === 'ownKeyRequired' || aiError?.kind === 'ownProviderFailed';
   return (
     <View style={styles.failure}>
       <Banner
@@ -46,13 +47,8 @@ export function PendingReply({
       <ButtonRow>
         <PillButton size="small" label={t('common:retry')} onPress={() => onRetry(text)} />
         <PillButton size="small" variant="secondary" label={t('common:edit')} onPress={() => onEdit(text)} />
-        {isOwnKeyError && (
-          <PillButton
-            size="small"
-            variant="secondary"
-            label={t('common:openSettings')}
-            onPress={() => router.push('/settings')}
-          />
+        {remedy && (
+          <PillButton size="small" variant="secondary" label={remedy.label} onPress={() => router.push(remedy.route)} />
         )}
       </ButtonRow>
     </View>

@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { Refusal } from '@/dev/inMemoryServer/httpAdapter';
-import { saveDraft } from '@/lib/store/drafts';
+import { saveDraft, saveUnsentText } from '@/lib/store/drafts';
 import { openStore } from '@/lib/store/openStore';
 
 import {
@@ -39,6 +39,49 @@ function failExtraction(app, error) {
     throw error;
   });
 }
+
+describe('text that was not sent', () => {
+  async function readUnsentText({ adapters }) {
+    await advanceTime();
+    return (await openStore(adapters)).getState().outbox.unsentText;
+  }
+
+  it('is stored after a pause in typing', async () => {
+    const app = await renderCaptureApp();
+
+    await app.enterText('Who did you meet?', 'Met Ida');
+
+    expect(await readUnsentText(app)).toBe('Met Ida');
+  });
+
+  it('is in the box after a restart', async () => {
+    await renderCaptureApp({
+      prepare: async (adapters) => (await openStore(adapters)).dispatch(saveUnsentText('Met Ida')),
+    });
+
+    expect(await findField('Who did you meet?')).toHaveDisplayValue('Met Ida');
+  });
+
+  it('is no longer stored once it is sent', async () => {
+    const app = await renderCaptureApp(OFFLINE);
+    await app.enterText('Who did you meet?', 'Met Ida');
+    await advanceTime();
+
+    await app.pressButton('Send');
+
+    expect(await readUnsentText(app)).toBe('');
+  });
+});
+
+it('leads to Settings when the account requires an own key', async () => {
+  const app = await renderCaptureApp();
+  failExtraction(app, new Refusal(403, 'own_key_required'));
+  await app.submitSentence();
+
+  await app.closeSheet('Open Settings');
+
+  expect(screen).toHavePathname('/settings');
+});
 
 describe('submitting', () => {
   it('keeps the text in the box and sends nothing when the draft cannot be stored', async () => {

@@ -13,12 +13,13 @@ import { Card } from '@/ui/layout/Card';
 
 import { useAutomaticDraftOpening } from '../hooks/useAutomaticDraftOpening';
 import { useCapture } from '../hooks/useCapture';
+import { useUnsentText } from '../hooks/useUnsentText';
 
 export function CaptureBox(): ReactElement {
   const { t } = useTranslation('capture');
   const router = useRouter();
   const { confirmSentence } = useCapture();
-  const [text, setText] = useState('');
+  const [text, setText] = useUnsentText();
   const [activity, setActivity] = useState<'typing' | 'dictating' | null>(null);
   const isSubmittingRef = useRef(false);
   const { length } = cleanText(text);

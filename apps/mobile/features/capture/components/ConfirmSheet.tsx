@@ -74,7 +74,7 @@ export function ConfirmSheet({ isManual, ...request }: ConfirmSheetProps): React
         {hasFields ? (
           <CaptureFields match={match} />
         ) : (
-          <ExtractionStatus extraction={extraction} onRetry={retryExtraction} />
+          <ExtractionStatus extraction={extraction} onRetry={retryExtraction} onOpenRemedy={actions.postponeAndOpen} />
         )}
       </FormProvider>
       {extraction.status === 'complete' && extraction.route === 'builtIn' && (

@@ -1,9 +1,9 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building from 'lucide-react-native/icons/building';
+import Heart from 'lucide-react-native/icons/heart';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
-import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -25,7 +25,7 @@ export const DETAIL_ICONS = {
   role: Briefcase,
   company: Building,
   homeCity: MapPin,
-  familyLocation: Users,
+  familyLocation: Heart,
   phone: Phone,
   email: Mail,
 };

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useSave } from '@/features/sync/hooks/useSave';
 import type { Operation } from '@/lib/api/types';
 import { LIMITS } from '@/lib/limits';
-import { createDraft, saveDraft } from '@/lib/store/drafts';
+import { createDraft } from '@/lib/store/drafts';
 import { useAppStore } from '@/lib/store/hooks';
 import { selectIsOnline } from '@/lib/store/selectors';
+import type { Draft } from '@/lib/store/slices/outbox';
 import { cleanText } from '@/lib/validation';
 import { useToast } from '@/ui/feedback/ToastProvider';
 
-import type { CaptureDraft } from '../model/captureDraft';
 import { type ConfirmOutcome, useConfirmSheet } from './useConfirmSheet';
 
 interface CaptureOptions {
@@ -36,21 +36,15 @@ export function useCapture(): Capture {
   const showToast = useToast();
   const { openDraft } = useConfirmSheet();
 
-  async function storeDraft(
-    text: string,
-    { contactId, extraOperations }: CaptureOptions,
-  ): Promise<CaptureDraft | undefined> {
+  async function storeDraft(text: string, { contactId, extraOperations }: CaptureOptions): Promise<Draft | undefined> {
     if (text === '' || text.length > LIMITS.textLength) {
       const message = text ? t('common:tooLong', { limit: LIMITS.textLength }) : t('common:invalid.required');
       showToast({ variant: 'error', message });
       return undefined;
     }
-    let draft: CaptureDraft | undefined;
+    let draft: Draft | undefined;
     await save(async (dispatch) => {
-      draft = await dispatch(createDraft(text, contactId));
-      if (!extraOperations) return;
-      draft = { ...draft, extraOperations };
-      await dispatch(saveDraft(draft));
+      draft = await dispatch(createDraft(text, { contactId, extraOperations }));
     });
     return draft;
   }
@@ -61,8 +55,7 @@ export function useCapture(): Capture {
       if (!draft) return 'failed';
       options.onDraftStored?.();
 
-      // A note on a known contact needs no extraction to be saved, so it does not wait for a connection.
-      if (draft.contactId || selectIsOnline(store.getState())) return openDraft(draft);
+      if (selectIsOnline(store.getState())) return openDraft(draft);
       showToast({ variant: 'info', message: t('queued'), isScreenOnly: true });
       return 'postponed';
     },

@@ -1,3 +1,4 @@
+import { type Href, router } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,10 @@ import { saveChange } from '@/lib/store/changes';
 import { removeDraft, saveDraft } from '@/lib/store/drafts';
 import { useAppStore } from '@/lib/store/hooks';
 import { selectRecords } from '@/lib/store/selectors';
+import type { Draft } from '@/lib/store/slices/outbox';
 import { playSuccessHaptic } from '@/ui/feedback/haptics';
 import { useConfirm, useConfirmDiscard } from '@/ui/overlays/useConfirm';
 
-import type { CaptureDraft } from '../model/captureDraft';
 import type { CaptureValues } from '../model/captureForm';
 import { buildCaptureOperations } from '../model/captureOperations';
 import { findBlockingField } from '../model/contactEdits';
@@ -24,10 +25,13 @@ import type { ConfirmOutcome } from './useConfirmSheet';
 import { useOutcomeToasts } from './useOutcomeToasts';
 import type { ExtractionState } from './useExtraction';
 
-type SheetResult = { outcome: 'saved'; contactId: string; name: string } | { outcome: 'discarded' | 'postponed' };
+type SheetResult =
+  | { outcome: 'saved'; contactId: string; name: string }
+  | { outcome: 'discarded' }
+  | { outcome: 'postponed'; nextRoute?: Href };
 
 export interface ConfirmRequest {
-  draft: CaptureDraft;
+  draft: Draft;
   onClosed(outcome: ConfirmOutcome): void;
 }
 
@@ -36,6 +40,8 @@ interface ConfirmActions {
   saveCapture(): void;
   discardCapture(): void;
   postponeCapture(): void;
+  /** Navigates once the sheet has closed. */
+  postponeAndOpen(route: Href): void;
   handleClosed(): void;
 }
 
@@ -98,7 +104,7 @@ export function useConfirmActions(
     return (await save(removeDraft(draft.id))) ? { outcome: 'discarded' } : undefined;
   }
 
-  async function postponeDraft(): Promise<SheetResult | undefined> {
+  async function postponeDraft(nextRoute?: Href): Promise<SheetResult | undefined> {
     const question = {
       title: t('common:unsavedChanges.title'),
       message: t('closeQuestion.message'),
@@ -109,14 +115,17 @@ export function useConfirmActions(
     const awaitsConnection =
       extraction.status === 'failed' && extraction.error instanceof AiError && extraction.error.kind === 'offline';
     if (!awaitsConnection && !draft.isPostponed) await save(saveDraft({ ...draft, isPostponed: true }));
-    return { outcome: 'postponed' };
+    return { outcome: 'postponed', nextRoute };
   }
 
   function handleClosed(): void {
     if (!result) return;
     if (result.outcome === 'saved') showSavedToast(result.contactId, result.name);
     if (result.outcome === 'discarded') showDiscardedToast(draft);
-    if (result.outcome === 'postponed') showPostponedToast();
+    if (result.outcome === 'postponed') {
+      showPostponedToast();
+      if (result.nextRoute) router.push(result.nextRoute);
+    }
     onClosed(result.outcome);
   }
 
@@ -125,6 +134,7 @@ export function useConfirmActions(
     saveCapture: () => void form.handleSubmit((values) => runAction(() => saveValues(values)))(),
     discardCapture: () => void runAction(discardValues),
     postponeCapture: () => void runAction(postponeDraft),
+    postponeAndOpen: (route) => void runAction(() => postponeDraft(route)),
     handleClosed,
   };
 }

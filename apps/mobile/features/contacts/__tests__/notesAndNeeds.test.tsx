@@ -28,6 +28,15 @@ describe('a note', () => {
     await expectServerRecords(app, 'note', [{ contactId: LENA.id, text: 'Keeps bees' }]);
   });
 
+  it('waits as a draft when it is the first sentence about a new person and the phone is offline', async () => {
+    const { user } = await renderWithLena({ path: `/contact/${LENA.id}?addNote=1`, fakeSettings: { isOnline: false } });
+
+    await replaceText(user, 'Note', 'Needs a boat builder');
+    await pressButton(user, 'Save');
+
+    expect(await screen.findByText(/^Kept as a draft/, {}, { timeout: 5000 })).toBeOnTheScreen();
+  });
+
   it('stays in its sheet when its draft cannot be stored', async () => {
     const { user, controls } = await renderWithLena();
     await pressButton(user, 'Add note');

@@ -41,7 +41,8 @@ export function NoteSheet({ contactId, note, isInvitation = false, onClosed }: N
   }
 
   async function saveNote(text: string): Promise<boolean> {
-    if (!note && isOnline) {
+    // Offline, the first sentence about a new person waits as a draft, since it usually holds their needs.
+    if (!note && (isOnline || isInvitation)) {
       textToConfirmRef.current = text;
       return true;
     }

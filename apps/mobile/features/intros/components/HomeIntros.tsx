@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/lib/store/hooks';
 import { spacing } from '@/lib/theme/metrics';
 import { useCurrentTime } from '@/lib/useCurrentTime';
+import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
 import { SectionHeading } from '@/ui/lists/SectionHeading';
@@ -23,6 +24,7 @@ export const HomeIntros = memo(function HomeIntros(): ReactElement {
   const intros = useAppSelector(selectIntros);
   const { current, postponed } = useMemo(() => splitIntros(intros, now), [intros, now]);
   const bestIntros = useMemo(() => pickBestIntros(current, VISIBLE_INTRO_COUNT), [current]);
+  const guardTap = useDoubleTapGuard();
   const [composedIntro, setComposedIntro] = useState<Intro | null>(null);
 
   return (
@@ -31,7 +33,13 @@ export const HomeIntros = memo(function HomeIntros(): ReactElement {
         <View style={styles.section}>
           <SectionHeading title={t('title')} count={current.length > 0 ? current.length : undefined} />
           {bestIntros.map((intro) => (
-            <IntroCard key={intro.suggestion.id} intro={intro} now={now} onIntroduce={setComposedIntro} />
+            <IntroCard
+              key={intro.suggestion.id}
+              intro={intro}
+              now={now}
+              guardTap={guardTap}
+              onIntroduce={setComposedIntro}
+            />
           ))}
           {intros.length > bestIntros.length && (
             <RowGroup>

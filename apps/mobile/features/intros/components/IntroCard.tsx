@@ -19,10 +19,12 @@ import { IntroPerson } from './IntroPerson';
 interface IntroCardProps {
   intro: Intro;
   now: Date;
+  /** The list's `useDoubleTapGuard`. */
+  guardTap(action: () => void): void;
   onIntroduce(intro: Intro): void;
 }
 
-export function IntroCard({ intro, now, onIntroduce }: IntroCardProps): ReactElement {
+export function IntroCard({ intro, now, guardTap, onIntroduce }: IntroCardProps): ReactElement {
   const { t } = useTranslation('intros');
   const locale = useLocale();
   const applyUndoableChange = useUndoableChange();
@@ -50,8 +52,8 @@ export function IntroCard({ intro, now, onIntroduce }: IntroCardProps): ReactEle
           label={t('introduce')}
           onPress={() => onIntroduce(intro)}
         />
-        {!returnDate && <PillButton variant="secondary" label={t('later')} onPress={postponeIntro} />}
-        <PillButton variant="plain" label={t('dismiss')} onPress={dismissIntro} />
+        {!returnDate && <PillButton variant="secondary" label={t('later')} onPress={() => guardTap(postponeIntro)} />}
+        <PillButton variant="plain" label={t('dismiss')} onPress={() => guardTap(dismissIntro)} />
       </ButtonRow>
       {returnDate && (
         <AppText variant="caption" tone="mutedForeground" style={styles.returnDate}>

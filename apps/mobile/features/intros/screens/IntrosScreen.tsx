@@ -9,6 +9,7 @@ import { spacing } from '@/lib/theme/metrics';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { Spinner } from '@/ui/feedback/Spinner';
+import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
 import { Screen } from '@/ui/layout/Screen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 import { useBottomPadding } from '@/ui/layout/useBottomPadding';
@@ -36,6 +37,7 @@ export function IntrosScreen(): ReactElement {
   const intros = useAppSelector(selectIntros);
   const sortedIntros = useMemo(() => [...intros].sort(compareIntros), [intros]);
   const items = useMemo(() => listItems(sortedIntros, now), [sortedIntros, now]);
+  const guardTap = useDoubleTapGuard();
   const [composedIntro, setComposedIntro] = useState<Intro | null>(null);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -43,7 +45,7 @@ export function IntrosScreen(): ReactElement {
       <SectionHeading isListItem title={t(`section.${item.section}`)} count={item.count} style={styles.heading} />
     ) : (
       <View style={styles.card}>
-        <IntroCard intro={item} now={now} onIntroduce={setComposedIntro} />
+        <IntroCard intro={item} now={now} guardTap={guardTap} onIntroduce={setComposedIntro} />
       </View>
     );
   }

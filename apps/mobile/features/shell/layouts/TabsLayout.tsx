@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectPendingVisitors } from '@/features/card/model/visitors';
 import { useAppSelector } from '@/lib/store/hooks';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { sizes } from '@/lib/theme/metrics';
+import { sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 import { typography } from '@/lib/theme/typography';
 import { LineIcon } from '@/ui/graphics/LineIcon';
@@ -68,6 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
   scene: { backgroundColor: colors.background },
   bar: { backgroundColor: colors.cardBackground, borderColor: colors.divider, elevation: 0 },
   badge: {
+    top: -spacing.xs,
+    end: -spacing.sm,
     fontFamily: typography.tiny.fontFamily,
     backgroundColor: colors.destructive,
     color: colors.destructiveForeground,

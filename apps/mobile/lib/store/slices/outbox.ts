@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ImageAddress } from '@/lib/api/client';
-import type { Change } from '@/lib/api/types';
+import type { Change, Operation } from '@/lib/api/types';
 
 /** Text that is not a record yet: a submitted capture, or the text of a change that the server rejected. */
 export interface Draft {
@@ -12,6 +12,8 @@ export interface Draft {
   origin: 'capture' | 'rejectedChange';
   /** The contact that the text is known to be about. */
   contactId: string | null;
+  /** Saved in the same change as the capture. */
+  extraOperations?: Operation[];
   /** The user closed its Confirm sheet, which therefore does not open again by itself. */
   isPostponed?: boolean;
 }
@@ -23,6 +25,8 @@ export interface OutboxState {
   imageUploads: ImageAddress[];
   /** Needs that await intro matching. */
   unmatchedNeedIds: string[];
+  /** What the capture box holds. */
+  unsentText: string;
 }
 
 export interface QueuedChanges {
@@ -33,7 +37,7 @@ export interface QueuedChanges {
   matchedNeedIds?: string[];
 }
 
-const initialState: OutboxState = { changes: [], drafts: [], imageUploads: [], unmatchedNeedIds: [] };
+const initialState: OutboxState = { changes: [], drafts: [], imageUploads: [], unmatchedNeedIds: [], unsentText: '' };
 
 function addUnmatchedNeeds(state: OutboxState, needIds: string[]): void {
   if (needIds.length > 0) state.unmatchedNeedIds = [...new Set([...state.unmatchedNeedIds, ...needIds])];
@@ -73,6 +77,9 @@ export const outboxSlice = createSlice({
     },
     draftRemoved(state, { payload: draftId }: PayloadAction<string>) {
       state.drafts = state.drafts.filter((draft) => draft.id !== draftId);
+    },
+    unsentTextChanged(state, { payload }: PayloadAction<string>) {
+      state.unsentText = payload;
     },
     outboxRestored: (_state, { payload }: PayloadAction<OutboxState>) => payload,
     outboxCleared: () => initialState,
