@@ -1,4 +1,5 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { expectServerRecords, LENA, pressButton, replaceText } from '@/features/contacts/__tests__/contactScreens';
 import { buildCreateOperation } from '@/test/builders';
@@ -27,6 +28,16 @@ it('saves the recognized details with the card image', async () => {
   await expectServerRecords(app, 'contact', [
     { name: 'Lena Kraus', emails: ['lena@kraus.example'], homeCity: 'Leipzig', source: 'scan', cardImagePath },
   ]);
+});
+
+it('returns from the crop step to the first step on the system Back', async () => {
+  const { user } = await renderScan();
+  await pressButton(user, 'Take photo');
+  await screen.findByText('Crop the card');
+
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
 it('offers to add a sentence after saving', async () => {

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
 import { CropStep } from '../components/CropStep';
@@ -11,6 +12,10 @@ import type { ScanResult } from '../model/scanResult';
 export function ScanScreen(): ReactElement {
   const { photo, isCameraDenied, isPending, pickPhoto, rotatePhoto, clearPhoto } = useCardPhoto();
   const [result, setResult] = useState<ScanResult | null>(null);
+  const isCropping = photo !== null && result === null;
+
+  // Android's Back goes one step back, like the button in the header.
+  usePreventRemove(isCropping, clearPhoto);
 
   function renderStep(): ReactElement {
     if (result) return <ReviewStep result={result} />;
@@ -29,7 +34,6 @@ export function ScanScreen(): ReactElement {
   }
 
   // On iOS, the swipe that goes back would compete with dragging the crop rectangle.
-  const isCropping = photo !== null && result === null;
   return (
     <>
       <Stack.Screen options={{ gestureEnabled: !isCropping }} />
