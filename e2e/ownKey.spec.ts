@@ -21,7 +21,7 @@ async function saveSettings(page, overrides = {}) {
 }
 
 async function leaveSettingsAndAsk(page) {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('tab', { name: 'Assistant' }).click();
   await askAssistant(page, QUESTION);
 }
