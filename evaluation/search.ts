@@ -1,6 +1,3 @@
-import type { RetrievedCandidate } from '@/lib/search/retrieval/candidates';
-import type { SearchIndex } from '@/lib/search/searchIndex';
-
 import { interpretMessage } from '../apps/api/src/modules/ai/builtIn/interpretMessage';
 import { createBaseline, createContactDocument } from './baseline';
 import type { Metric } from './metric';
@@ -29,10 +26,8 @@ function measureNoMatchAccuracy({ questions }: LabelledNetwork, findContactIds: 
   return calculateMean(unanswerable.map((question) => Number(findContactIds(question).length === 0)));
 }
 
-function retrieveCandidates(index: SearchIndex, text: string, searchTerms: string[]): RetrievedCandidate[] {
-  const { intent, question, needKind } = interpretMessage({ text, previousQuestion: null, locale: 'en' });
-  // A question that is mistaken for something to save gets no answer.
-  return intent === 'search' ? index.retrieveCandidates({ question, searchTerms, needKind }) : [];
+function interpretQuestion(text: string): ReturnType<typeof interpretMessage> {
+  return interpretMessage({ text, previousQuestion: null, locale: 'en' });
 }
 
 export function evaluateSearch(network: LabelledNetwork): Metric[] {
@@ -41,12 +36,17 @@ export function evaluateSearch(network: LabelledNetwork): Metric[] {
   const indexWithTopics = indexEntries(createEntries(network, 'labelled'));
   const baseline = createBaseline(entries.map(createContactDocument));
 
-  const findShown: FindContactIds = ({ text }) =>
-    retrieveCandidates(index, text, [])
-      .filter(({ score }) => score >= ANSWER_THRESHOLD)
-      .map(({ contactId }) => contactId);
+  const findShown: FindContactIds = ({ text }) => {
+    const request = interpretQuestion(text);
+    // A question that the built-in route mistakes for something to save gets no answer.
+    const candidates = request.intent === 'search' ? index.retrieveCandidates(request) : [];
+    return candidates.filter(({ score }) => score >= ANSWER_THRESHOLD).map(({ contactId }) => contactId);
+  };
+  // The labelled terms stand for the answer of a provider that read the message as a search.
   const findCandidates: FindContactIds = ({ text, searchTerms }) =>
-    retrieveCandidates(indexWithTopics, text, searchTerms).map(({ contactId }) => contactId);
+    indexWithTopics
+      .retrieveCandidates({ question: text, searchTerms, needKind: interpretQuestion(text).needKind })
+      .map(({ contactId }) => contactId);
   const findWithBaseline: FindContactIds = ({ text }) => baseline.search(text).map(({ id }) => String(id));
 
   return [
