@@ -15,12 +15,14 @@ interface RecentNote {
 /** Newest first, in one pass. */
 function pickNewestNotes(notes: Note[]): Note[] {
   const newestNotes: Note[] = [];
-  for (const note of notes) {
-    if (note.createdAt <= (newestNotes[RECENT_NOTE_COUNT - 1]?.createdAt ?? '')) continue;
+  let threshold = '';
+  notes.forEach((note) => {
+    if (note.createdAt <= threshold) return;
     const index = newestNotes.findIndex(({ createdAt }) => createdAt < note.createdAt);
     newestNotes.splice(index === -1 ? newestNotes.length : index, 0, note);
     newestNotes.splice(RECENT_NOTE_COUNT);
-  }
+    threshold = newestNotes[RECENT_NOTE_COUNT - 1]?.createdAt ?? '';
+  });
   return newestNotes;
 }
 

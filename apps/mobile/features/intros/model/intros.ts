@@ -1,6 +1,6 @@
 import type { Contact, IntroSuggestion, Need } from '@/lib/api/types';
 import { listChangedContactIds, type RecordSet } from '@/lib/records/recordSet';
-import { getNameKey } from '@/lib/search/folding';
+import { foldText, getNameKey } from '@/lib/search/folding';
 import { createIncrementalSelector } from '@/lib/store/createIncrementalSelector';
 
 import { getReturnDate, hasCurrentMatch, isOpenSuggestion } from './suggestions';
@@ -17,6 +17,12 @@ export interface Intro {
   recencyKey: string;
 }
 
+function isSameCompany(first: string | null, second: string | null): boolean {
+  if (!first || !second) return false;
+  // The initials rule out most pairs at a fraction of the cost.
+  return foldText(first.charAt(0)) === foldText(second.charAt(0)) && getNameKey(first) === getNameKey(second);
+}
+
 function resolveIntro(suggestion: IntroSuggestion | undefined, records: RecordSet): Intro[] {
   if (!suggestion || !isOpenSuggestion(suggestion) || !hasCurrentMatch(suggestion, records.need)) return [];
   const seek = records.need.get(suggestion.seekNeedId);
@@ -25,9 +31,7 @@ function resolveIntro(suggestion: IntroSuggestion | undefined, records: RecordSe
   const offerer = offer && records.contact.get(offer.contactId);
   if (!seeker || !offerer) return [];
 
-  const areColleagues = Boolean(
-    seeker.company && offerer.company && getNameKey(seeker.company) === getNameKey(offerer.company),
-  );
+  const areColleagues = isSameCompany(seeker.company, offerer.company);
   const recencyKey = (seek.createdAt > offer.createdAt ? seek.createdAt : offer.createdAt) + suggestion.id;
   return [{ suggestion, seek, offer, seeker, offerer, areColleagues, recencyKey }];
 }
