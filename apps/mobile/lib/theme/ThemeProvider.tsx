@@ -24,7 +24,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   );
 }
 
-export function useTheme(): ThemeValue {
+export function useAppTheme(): ThemeValue {
   const colorScheme = useContext(ColorSchemeContext);
   return { colorScheme, colors: colorsByScheme[colorScheme] };
 }

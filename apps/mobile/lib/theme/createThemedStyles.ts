@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colorsByScheme, type Colors } from './colors';
-import { useTheme } from './ThemeProvider';
+import { useAppTheme } from './ThemeProvider';
 
 /** Builds a style sheet once per color scheme and returns the hook that selects the current one. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -12,6 +12,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     dark: StyleSheet.create(buildStyles(colorsByScheme.dark)),
   };
   return function useThemedStyles() {
-    return stylesByScheme[useTheme().colorScheme];
+    return stylesByScheme[useAppTheme().colorScheme];
   };
 }

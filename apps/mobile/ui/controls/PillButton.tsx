@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import type { ColorName } from '@/lib/theme/colors';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { AppText } from '@/ui/text/AppText';
 
@@ -48,7 +48,7 @@ export function PillButton({
   'aria-label': ariaLabel,
   style,
 }: PillButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fill, tone } = VARIANT_COLORS[variant];
   const paddingHorizontal = fill === 'transparent' ? spacing.sm : HORIZONTAL_PADDINGS[size];
   return (

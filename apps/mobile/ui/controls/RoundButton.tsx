@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { AppText } from '@/ui/text/AppText';
 
@@ -41,7 +41,7 @@ export function RoundButton({
   isDisabled,
   isLoading,
 }: RoundButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const { fill, tone } = VARIANT_COLORS[isDisabled && variant === 'brand' ? 'filled' : variant];
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { PressTarget } from '@/ui/controls/PressTarget';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { AppText } from '@/ui/text/AppText';
@@ -26,7 +26,7 @@ interface BannerProps {
 }
 
 export function Banner({ message, icon, variant = 'neutral', action }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fill, tone, actionTone } = VARIANT_COLORS[variant];
   useAnnouncement(message);
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { AppText } from '@/ui/text/AppText';
 
 interface SpinnerProps {
@@ -14,7 +14,7 @@ interface SpinnerProps {
 
 export function Spinner({ label, isCentered }: SpinnerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       accessible

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { sizes } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 
 interface LineIconProps {
   icon: LucideIcon;
@@ -13,7 +13,7 @@ interface LineIconProps {
 }
 
 export function LineIcon({ icon: Glyph, size = 'medium', tone = 'mutedForeground' }: LineIconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden>
       <Glyph size={sizes.icon[size]} color={colors[tone]} />

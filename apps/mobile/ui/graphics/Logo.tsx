@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 
 interface LogoProps {
   size?: number;
@@ -10,7 +10,7 @@ interface LogoProps {
 }
 
 export function Logo({ size = 88, isOnGradient }: LogoProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScale, typography } from '@/lib/theme/typography';
 
 export interface BareInputProps extends TextInputProps {
@@ -10,7 +10,7 @@ export interface BareInputProps extends TextInputProps {
 
 /** A themed input without a frame or a visible label; the caller passes `aria-label`. */
 export function BareInput({ style, ...inputProps }: BareInputProps): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = useAppTheme();
   return (
     <TextInput
       placeholderTextColor={colors.mutedForeground}

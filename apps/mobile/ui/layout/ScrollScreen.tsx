@@ -4,11 +4,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/lib/theme/metrics';
 
-import { Screen, type ScreenProps } from './Screen';
+import { PlainScreen, type PlainScreenProps } from './PlainScreen';
 import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ScrollScreenProps extends ScreenProps {
+interface ScrollScreenProps extends PlainScreenProps {
   /** Enables pull-to-refresh; the indicator shows until the promise settles. */
   onRefresh?(): Promise<unknown>;
   /** Extra height that stays visible between the focused input and the keyboard, for a button below the input. */
@@ -36,7 +36,7 @@ export function ScrollScreen({
   ) : null;
 
   return (
-    <Screen header={header} footer={measuredFooter}>
+    <PlainScreen header={header} footer={measuredFooter}>
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight + spacing.xxl : 0) + keyboardClearance + spacing.xxl}
         keyboardShouldPersistTaps="handled"
@@ -45,7 +45,7 @@ export function ScrollScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-    </Screen>
+    </PlainScreen>
   );
 }
 

@@ -5,7 +5,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { opacities, sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { AppText } from '@/ui/text/AppText';
 
@@ -49,7 +49,7 @@ export function Row({
   onLongPress,
   ...textProps
 }: RowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
   const destructiveTone = isDestructive ? 'destructive' : undefined;

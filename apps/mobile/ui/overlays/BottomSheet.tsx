@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { useBottomPadding } from '@/ui/layout/useBottomPadding';
 
 import { LayerOutlet } from './OverlayLayers';
@@ -29,7 +29,7 @@ export function BottomSheet({
   onRequestClose,
   ...panelProps
 }: BottomSheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const { keyboardOverlap } = useBottomPadding();

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
 import { LayerOutlet, useOverlayLayer } from './OverlayLayers';
@@ -34,12 +34,12 @@ export function ViewerModal({
       onRequestClose={() => onRequestClose()}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Screen
+        <PlainScreen
           header={<StackHeader backKind="close" title={title} action={action} onBack={onRequestClose} />}
           footer={footer}
         >
           {children}
-        </Screen>
+        </PlainScreen>
         <LayerOutlet layerId={layerId} />
       </GestureHandlerRootView>
     </Modal>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScale, typography, type TextVariant } from '@/lib/theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -18,7 +18,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale.content}

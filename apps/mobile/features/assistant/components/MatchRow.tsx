@@ -7,7 +7,7 @@ import { useLocale } from '@/lib/i18n/locale';
 import { findWordRanges } from '@/lib/search/highlights';
 import { spacing } from '@/lib/theme/metrics';
 import { PressTarget } from '@/ui/controls/PressTarget';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { AppText } from '@/ui/text/AppText';
 import { QuotedText } from '@/ui/text/QuotedText';
@@ -33,7 +33,7 @@ export function MatchRow({ match }: { match: Match }): ReactElement {
   const { contact, sentence, result } = match;
   return (
     <PressTarget role="link" onPress={() => router.push(`/contact/${contact.id}`)} style={styles.row}>
-      <Avatar id={contact.id} name={contact.name} />
+      <PersonAvatar id={contact.id} name={contact.name} />
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>

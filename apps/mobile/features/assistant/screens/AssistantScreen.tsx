@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectIsFirstSyncComplete, selectIsOnline } from '@/lib/store/selectors';
 import { Spinner } from '@/ui/feedback/Spinner';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { TabHeader } from '@/ui/layout/TabHeader';
 
 import { ExamplePrompts } from '../components/ExamplePrompts';
@@ -47,10 +47,12 @@ export function AssistantScreen(): ReactElement {
   return (
     // As the root view it ends at the tab bar, so it pads only by the part of the keyboard above that.
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen header={<TabHeader title={t('tabs.assistant')} actions={history.length > 0 && <HistoryMenuButton />} />}>
+      <PlainScreen
+        header={<TabHeader title={t('tabs.assistant')} actions={history.length > 0 && <HistoryMenuButton />} />}
+      >
         {renderBody()}
         <MessageComposer ref={composerRef} isOnline={isOnline} isBusy={isBusy || !isLoaded} onSend={sendTypedText} />
-      </Screen>
+      </PlainScreen>
     </KeyboardAvoidingView>
   );
 }

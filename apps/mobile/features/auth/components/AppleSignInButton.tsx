@@ -9,7 +9,7 @@ import { useLocale } from '@/lib/i18n/locale';
 import { useAppSelector, useServices } from '@/lib/store/hooks';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScale, typography } from '@/lib/theme/typography';
 import { PressTarget } from '@/ui/controls/PressTarget';
 import { AppText } from '@/ui/text/AppText';
@@ -23,7 +23,7 @@ const LOGO_PATH =
 export function AppleSignInButton(): ReactElement | null {
   const { t } = useTranslation('auth');
   const locale = useLocale();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const { appleAuthorizer } = useDevice();
   const { api } = useServices();

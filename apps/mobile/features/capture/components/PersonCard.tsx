@@ -13,7 +13,7 @@ import type { Contact } from '@/lib/api/types';
 import { useAppSelector } from '@/lib/store/hooks';
 import { sizes } from '@/lib/theme/metrics';
 import { CheckCircle } from '@/ui/controls/CheckCircle';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
@@ -69,7 +69,7 @@ export function PersonCard({ match }: { match: PersonMatch }): ReactElement {
                 key={choice.id}
                 role="radio"
                 isChecked={choice === contact}
-                leading={<Avatar id={choice.id} name={choice.name} />}
+                leading={<PersonAvatar id={choice.id} name={choice.name} />}
                 title={choice.name}
                 subtitle={formatContactSubtitle(choice)}
                 trailing={<CheckCircle isChecked={choice === contact} />}

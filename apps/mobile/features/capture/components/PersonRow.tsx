@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/lib/theme/metrics';
 import { typography } from '@/lib/theme/typography';
 import { PillButton } from '@/ui/controls/PillButton';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { BareInput } from '@/ui/inputs/BareInput';
 import { FieldError } from '@/ui/inputs/FieldError';
 import { AppText } from '@/ui/text/AppText';
@@ -44,7 +44,7 @@ export function PersonRow({ match: { contact, candidates, isAmbiguous }, onChang
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <Avatar id={contact?.id ?? NEW_CONTACT} name={contact?.name ?? name} />
+        <PersonAvatar id={contact?.id ?? NEW_CONTACT} name={contact?.name ?? name} />
         <View style={styles.text}>
           <BareInput
             {...WRAPPING_LINE_PROPS}

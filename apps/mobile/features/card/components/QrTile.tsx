@@ -4,13 +4,13 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 
 /** The white margin that scanners need around the code, as a fraction of the tile. */
 const QUIET_ZONE_FRACTION = 0.09;
 
 export function QrTile({ value, size }: { value: string; size: number }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width: size, height: size }]}>

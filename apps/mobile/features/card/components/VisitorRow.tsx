@@ -10,7 +10,7 @@ import { formatTimeAgo } from '@/lib/i18n/dates';
 import { useLocale } from '@/lib/i18n/locale';
 import { spacing } from '@/lib/theme/metrics';
 import { PillButton } from '@/ui/controls/PillButton';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { AppText } from '@/ui/text/AppText';
@@ -41,7 +41,7 @@ export function VisitorRow({ visitor, now, onAccept, onIgnore }: VisitorRowProps
 
   return (
     <View style={styles.row}>
-      <Avatar id={id} name={name} />
+      <PersonAvatar id={id} name={name} />
       <View style={styles.column}>
         <View accessible style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>

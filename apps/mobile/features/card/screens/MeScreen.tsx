@@ -14,7 +14,7 @@ import { runSync } from '@/lib/sync/runSync';
 import { spacing } from '@/lib/theme/metrics';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { RoundButton } from '@/ui/controls/RoundButton';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { TabHeader } from '@/ui/layout/TabHeader';
 import { useRefreshControl } from '@/ui/layout/useRefreshControl';
 import { Row } from '@/ui/lists/Row';
@@ -63,7 +63,7 @@ export function MeScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<TabHeader title={t('shell:tabs.me')} actions={headerActions} />}>
+    <PlainScreen header={<TabHeader title={t('shell:tabs.me')} actions={headerActions} />}>
       <FlashList
         data={visitors}
         keyExtractor={({ id }) => id}
@@ -84,7 +84,7 @@ export function MeScreen(): ReactElement {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
-    </Screen>
+    </PlainScreen>
   );
 }
 

@@ -14,7 +14,7 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { spacing } from '@/lib/theme/metrics';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { RoundButton } from '@/ui/controls/RoundButton';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 import { useBottomPadding } from '@/ui/layout/useBottomPadding';
 import { RowGroup } from '@/ui/lists/RowGroup';
@@ -59,7 +59,7 @@ export function ContactDetail({ contact, onEdit, onDelete }: ContactDetailProps)
   }
 
   return (
-    <Screen>
+    <PlainScreen>
       <View style={[styles.header, isScrolled && styles.opaqueHeader]}>
         <StackHeader
           title={isScrolled ? contact.name : undefined}
@@ -88,7 +88,7 @@ export function ContactDetail({ contact, onEdit, onDelete }: ContactDetailProps)
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.page, paddingBottom }}
       />
-    </Screen>
+    </PlainScreen>
   );
 }
 

@@ -11,7 +11,7 @@ import { ContactTasks } from '@/features/tasks/components/ContactTasks';
 import type { Contact } from '@/lib/api/types';
 import { spacing } from '@/lib/theme/metrics';
 import { ActionTile } from '@/ui/controls/ActionTile';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { AppText } from '@/ui/text/AppText';
 
 import { useContactChannels } from '../hooks/useContactChannels';
@@ -43,7 +43,7 @@ export function ContactOverview({ contact, now, onEdit }: ContactOverviewProps):
   return (
     <View style={styles.overview}>
       <View style={styles.identity}>
-        <Avatar id={id} name={name} size="hero" />
+        <PersonAvatar id={id} name={name} size="hero" />
         <AppText role="heading" variant="name" align="center" selectable style={styles.name}>
           {name}
         </AppText>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Contact } from '@/lib/api/types';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { Row } from '@/ui/lists/Row';
 import { GroupCell } from '@/ui/lists/RowGroup';
 
@@ -26,7 +26,7 @@ export const ContactRow = memo(function ContactRow({
   return (
     <GroupCell isFirst={isFirst} isLast={isLast}>
       <Row
-        leading={<Avatar id={contact.id} name={contact.name} />}
+        leading={<PersonAvatar id={contact.id} name={contact.name} />}
         title={contact.name}
         subtitle={subtitle ?? formatContactSubtitle(contact)}
         numberOfLines={1}

@@ -9,7 +9,7 @@ import { saveChange } from '@/lib/store/changes';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectContact } from '@/lib/store/selectors';
 import { useToast } from '@/ui/feedback/ToastProvider';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { navigateBack } from '@/ui/layout/StackHeader';
 import { useConfirm } from '@/ui/overlays/useConfirm';
 
@@ -46,7 +46,7 @@ export function ContactDetailScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (contact) return <ContactDetail contact={contact} onEdit={setEditorTarget} onDelete={deleteContact} />;
-    return isDeleting ? <Screen>{null}</Screen> : <MissingContact />;
+    return isDeleting ? <PlainScreen>{null}</PlainScreen> : <MissingContact />;
   }
 
   // The sheets outlive the contact, so that a deletion on another phone does not drop typed text.

@@ -17,7 +17,7 @@ import { PillButton } from '@/ui/controls/PillButton';
 import { RoundButton } from '@/ui/controls/RoundButton';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { SearchInput } from '@/ui/inputs/SearchInput';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { ScrollScreen } from '@/ui/layout/ScrollScreen';
 import { TabHeader } from '@/ui/layout/TabHeader';
 import { useActionMenu } from '@/ui/overlays/useActionMenu';
@@ -76,7 +76,7 @@ export function ContactsScreen(): ReactElement {
   }
 
   return (
-    <Screen header={header}>
+    <PlainScreen header={header}>
       <View style={styles.toolbar}>
         <SyncBanner />
         <SearchInput
@@ -86,7 +86,7 @@ export function ContactsScreen(): ReactElement {
         />
       </View>
       {query === '' ? <ContactSections /> : <SearchResults query={query} />}
-    </Screen>
+    </PlainScreen>
   );
 }
 

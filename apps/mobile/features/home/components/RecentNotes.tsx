@@ -7,7 +7,7 @@ import { formatShortAge } from '@/lib/i18n/dates';
 import { useLocale } from '@/lib/i18n/locale';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useCurrentTime } from '@/lib/useCurrentTime';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
 import { SectionHeading } from '@/ui/lists/SectionHeading';
@@ -30,7 +30,7 @@ export function RecentNotes(): ReactElement {
         {recentNotes.map(({ note, contact }) => (
           <Row
             key={note.id}
-            leading={<Avatar id={contact.id} name={contact.name} />}
+            leading={<PersonAvatar id={contact.id} name={contact.name} />}
             title={contact.name}
             subtitle={formatExcerpt(note.text)}
             value={formatShortAge(new Date(note.createdAt), now, locale)}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckCircle } from '@/ui/controls/CheckCircle';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { Row } from '@/ui/lists/Row';
 import { GroupCell } from '@/ui/lists/RowGroup';
 import { AppText } from '@/ui/text/AppText';
@@ -40,7 +40,7 @@ export const CandidateRow = memo(function CandidateRow({
       <Row
         role="checkbox"
         isChecked={isSelected}
-        leading={<Avatar id={candidate.id} name={candidate.name} />}
+        leading={<PersonAvatar id={candidate.id} name={candidate.name} />}
         title={candidate.name}
         subtitle={matcher.findContact(candidate) ? alreadyAddedNotice : getCandidateDetail(candidate)}
         numberOfLines={1}

@@ -11,7 +11,7 @@ import { playSuccessHaptic } from '@/ui/feedback/haptics';
 import { useToast } from '@/ui/feedback/ToastProvider';
 import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { SearchInput } from '@/ui/inputs/SearchInput';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
 import { useImport } from '../hooks/useImport';
@@ -88,7 +88,7 @@ export function ImportPicker({
   );
 
   return (
-    <Screen header={<StackHeader title={t('title')} />} footer={importButton}>
+    <PlainScreen header={<StackHeader title={t('title')} />} footer={importButton}>
       <View style={styles.toolbar}>
         <SearchInput value={typedQuery} onChangeText={setTypedQuery} placeholder={t('search')} />
         {failureMessage && <Banner variant="error" message={failureMessage} />}
@@ -107,7 +107,7 @@ export function ImportPicker({
         selectedIds={selectedIds}
         setSelected={setSelected}
       />
-    </Screen>
+    </PlainScreen>
   );
 }
 

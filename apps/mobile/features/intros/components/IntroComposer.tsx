@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/metrics';
 import { PillButton } from '@/ui/controls/PillButton';
 import { SegmentPicker } from '@/ui/controls/SegmentPicker';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { Card } from '@/ui/layout/Card';
 import { BottomSheet } from '@/ui/overlays/BottomSheet';
@@ -59,7 +59,7 @@ export function IntroComposer({ intro, onClosed }: { intro: Intro; onClosed(): v
         <View style={styles.avatars}>
           {[intro.seeker, intro.offerer].map(({ id, name }) => (
             <View key={id} style={styles.avatarRing}>
-              <Avatar id={id} name={name} size="large" />
+              <PersonAvatar id={id} name={name} size="large" />
             </View>
           ))}
         </View>

@@ -6,9 +6,9 @@ import Svg, { Line } from 'react-native-svg';
 import type { Contact, Need } from '@/lib/api/types';
 import type { TextRange } from '@/lib/search/highlights';
 import { sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { PressTarget } from '@/ui/controls/PressTarget';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { AppText } from '@/ui/text/AppText';
 import { NeedLabel } from '@/ui/text/NeedLabel';
 import { QuotedText } from '@/ui/text/QuotedText';
@@ -25,7 +25,7 @@ interface IntroPersonProps {
 
 /** Drawn as SVG, because iOS cannot dot a single border. */
 function Connector(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden style={styles.connector}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -46,7 +46,7 @@ export function IntroPerson({ contact, need, ranges, hasConnector }: IntroPerson
   return (
     <PressTarget role="link" onPress={() => router.push(`/contact/${contact.id}`)} style={styles.person}>
       <View style={styles.rail}>
-        <Avatar id={contact.id} name={contact.name} />
+        <PersonAvatar id={contact.id} name={contact.name} />
         {hasConnector && <Connector />}
       </View>
       <View style={styles.text}>

@@ -10,7 +10,7 @@ import { useCurrentTime } from '@/lib/useCurrentTime';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { Spinner } from '@/ui/feedback/Spinner';
 import { useDoubleTapGuard } from '@/ui/hooks/useDoubleTapGuard';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 import { useBottomPadding } from '@/ui/layout/useBottomPadding';
 import { SectionHeading } from '@/ui/lists/SectionHeading';
@@ -57,7 +57,7 @@ export function IntrosScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<StackHeader title={t('title')} />}>
+    <PlainScreen header={<StackHeader title={t('title')} />}>
       {items.length === 0 ? (
         emptyState
       ) : (
@@ -72,7 +72,7 @@ export function IntrosScreen(): ReactElement {
         />
       )}
       {composedIntro && <IntroComposer intro={composedIntro} onClosed={() => setComposedIntro(null)} />}
-    </Screen>
+    </PlainScreen>
   );
 }
 

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { sizes } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 
 import type { Corner } from '../model/cropGeometry';
 
@@ -16,7 +16,7 @@ export const CORNERS: Record<string, Corner> = {
 
 /** A square of the minimum touch size, whose center is the corner that the bracket marks. */
 export function CornerBracket({ corner, tone }: { corner: Corner; tone: ColorName }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Svg aria-hidden width={sizes.touchTarget} height={sizes.touchTarget} viewBox="-22 -22 44 44">
       <Path

@@ -11,7 +11,7 @@ import { PillButton } from '@/ui/controls/PillButton';
 import { Banner } from '@/ui/feedback/Banner';
 import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
 import type { CardPhoto } from '../hooks/useCardPhoto';
@@ -107,8 +107,8 @@ export function CropStep({
   );
 
   return (
-    <Screen header={<StackHeader title={t('crop.title')} onBack={() => !isBusy && onBack()} />} footer={footer}>
+    <PlainScreen header={<StackHeader title={t('crop.title')} onBack={() => !isBusy && onBack()} />} footer={footer}>
       <CropCanvas image={photo.image} crop={crop} isEnabled={!isBusy} />
-    </Screen>
+    </PlainScreen>
   );
 }

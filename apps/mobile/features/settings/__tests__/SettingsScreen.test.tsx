@@ -13,7 +13,7 @@ function renderSettings(options = {}) {
   return renderApp({ path: '/settings', ...options });
 }
 
-async function press(user, name, role = 'button') {
+async function pressControl(user, name, role = 'button') {
   await user.press(await screen.findByRole(role, { name }));
 }
 
@@ -34,7 +34,7 @@ function getAccountLocale(server) {
 }
 
 async function confirmSignOut(user) {
-  await press(user, 'Sign out');
+  await pressControl(user, 'Sign out');
   await screen.findByText('Sign out?');
   await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   await screen.findByText('Email me a sign-in link');
@@ -44,16 +44,16 @@ describe('preferences', () => {
   it('stores the language in the account', async () => {
     const { user, server } = await renderSettings();
 
-    await press(user, /^Language/);
-    await press(user, 'Deutsch', 'radio');
+    await pressControl(user, /^Language/);
+    await pressControl(user, 'Deutsch', 'radio');
 
     await waitFor(() => expect(getAccountLocale(server)).toBe('de'));
   });
 
   it('stores a language chosen offline in the account after reconnecting', async () => {
     const { user, server, controls } = await renderSettings({ fakeSettings: { isOnline: false } });
-    await press(user, /^Language/);
-    await press(user, 'Deutsch', 'radio');
+    await pressControl(user, /^Language/);
+    await pressControl(user, 'Deutsch', 'radio');
     await screen.findByText('Einstellungen');
 
     act(() => void (controls.isOnline = true));
@@ -64,8 +64,8 @@ describe('preferences', () => {
   it('changes the language offline', async () => {
     const { user } = await renderSettings({ fakeSettings: { isOnline: false } });
 
-    await press(user, /^Language/);
-    await press(user, 'Deutsch', 'radio');
+    await pressControl(user, /^Language/);
+    await pressControl(user, 'Deutsch', 'radio');
 
     expect(await screen.findByText('Einstellungen')).toBeOnTheScreen();
   });
@@ -73,8 +73,8 @@ describe('preferences', () => {
   it('shows the chosen dictation language', async () => {
     const { user } = await renderSettings();
 
-    await press(user, /^Dictation/);
-    await press(user, 'Italiano', 'radio');
+    await pressControl(user, /^Dictation/);
+    await pressControl(user, 'Italiano', 'radio');
 
     expect(await screen.findByRole('button', { name: 'Italiano' })).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('preferences', () => {
   it('downloads a missing dictation language', async () => {
     const { user } = await renderSettings({ fakeSettings: { dictationAvailability: 'languageNotInstalled' } });
 
-    await press(user, /^Download language/);
+    await pressControl(user, /^Download language/);
 
     await waitFor(() => expect(screen.queryByText('Download language')).toBeNull());
   });
@@ -96,7 +96,7 @@ describe('preferences', () => {
   it('turns birthday reminders off', async () => {
     const { user } = await renderSettings();
 
-    await press(user, 'Birthdays', 'switch');
+    await pressControl(user, 'Birthdays', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Birthdays' })).not.toBeChecked();
   });
@@ -104,7 +104,7 @@ describe('preferences', () => {
   it('asks for the notification permission', async () => {
     const { user, controls } = await renderSettings();
 
-    await press(user, 'Allow');
+    await pressControl(user, 'Allow');
 
     expect(controls.notificationPermission).toBe('granted');
   });
@@ -112,7 +112,7 @@ describe('preferences', () => {
   it('opens the system settings when notifications are denied', async () => {
     const { user, controls } = await renderSettings({ fakeSettings: { notificationPermission: 'denied' } });
 
-    await press(user, 'Open Settings');
+    await pressControl(user, 'Open Settings');
 
     expect(controls.log.settingsOpenCount).toBe(1);
   });
@@ -123,8 +123,8 @@ describe('export', () => {
     const { user, server, controls } = await renderSettings();
     server.overrides.set('GET /account/export/archive', () => new ArrayBuffer(4));
 
-    await press(user, 'Export my data');
-    await press(user, /^Everything/);
+    await pressControl(user, 'Export my data');
+    await pressControl(user, /^Everything/);
 
     const expectedFile = { fileName: expect.stringMatching(/^wellmet-archive-.+\.zip$/), mediaType: 'application/zip' };
     await waitFor(() => expect(controls.log.sharedFiles).toMatchObject([expectedFile]));
@@ -135,8 +135,8 @@ describe('export', () => {
     server.overrides.set('GET /account/export/archive', () => new ArrayBuffer(4));
     const { user, controls } = await renderSettings({ server, prepare: addLocalOnlyData });
 
-    await press(user, 'Export my data');
-    await press(user, /^Everything/);
+    await pressControl(user, 'Export my data');
+    await pressControl(user, /^Everything/);
 
     await screen.findByText(/That didn’t work/);
     expect(controls.log.sharedFiles).toEqual([]);
@@ -171,7 +171,7 @@ describe('sign-out', () => {
   it('names what would be lost offline', async () => {
     const { user } = await renderSettings({ prepare: addLocalOnlyData, fakeSettings: { isOnline: false } });
 
-    await press(user, 'Sign out');
+    await pressControl(user, 'Sign out');
 
     expect(await screen.findByText(/1 unsynced change\s+• 1 draft/)).toBeOnTheScreen();
   });
@@ -179,8 +179,8 @@ describe('sign-out', () => {
   it('works offline', async () => {
     const { user } = await renderSettings({ prepare: addLocalOnlyData, fakeSettings: { isOnline: false } });
 
-    await press(user, 'Sign out');
-    await press(user, 'Delete and sign out');
+    await pressControl(user, 'Sign out');
+    await pressControl(user, 'Delete and sign out');
 
     await waitFor(() => expect(screen).toHavePathname('/sign-in'));
   });
@@ -196,8 +196,8 @@ describe('account deletion', () => {
   it('signs out after the server deleted the account', async () => {
     const { user } = await renderSettings();
 
-    await press(user, 'Delete account');
-    await press(user, 'Delete everything');
+    await pressControl(user, 'Delete account');
+    await pressControl(user, 'Delete everything');
 
     await screen.findByText('Your account was deleted');
     expect(screen).toHavePathname('/sign-in');
@@ -206,8 +206,8 @@ describe('account deletion', () => {
   it('keeps the session when the server fails', async () => {
     const { user, adapters } = await renderSettings({ server: createServerFailing('DELETE /account') });
 
-    await press(user, 'Delete account');
-    await press(user, 'Delete everything');
+    await pressControl(user, 'Delete account');
+    await pressControl(user, 'Delete everything');
 
     await screen.findByText(/That didn’t work/);
     expect(await adapters.secureStorage.getSecret('sessionToken')).not.toBeNull();

@@ -7,7 +7,7 @@ import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'r
 import { useDevice } from '@/lib/device/DeviceContext';
 import { i18n } from '@/lib/i18n/i18n';
 import { type LocalePreference, resolveLocale } from '@/lib/i18n/locale';
-import { type AppearancePreference, ThemeProvider, useTheme } from '@/lib/theme/ThemeProvider';
+import { type AppearancePreference, ThemeProvider, useAppTheme } from '@/lib/theme/ThemeProvider';
 import { KitProvider } from '@/ui/KitProvider';
 
 interface AppFrameProps {
@@ -17,7 +17,7 @@ interface AppFrameProps {
 }
 
 function SystemChrome(): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = useAppTheme();
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
   return <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />;
 }

@@ -11,7 +11,7 @@ import { selectPendingVisitors } from '@/features/card/model/visitors';
 import { useAppSelector } from '@/lib/store/hooks';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { sizes, spacing } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { typography } from '@/lib/theme/typography';
 import { LineIcon } from '@/ui/graphics/LineIcon';
 
@@ -24,7 +24,7 @@ const TABS = [
 
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation(['shell', 'card']);
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const visitorCount = useAppSelector((state) => selectPendingVisitors(state).length);

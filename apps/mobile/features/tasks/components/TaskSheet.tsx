@@ -7,7 +7,7 @@ import type { Task } from '@/lib/api/types';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectContact } from '@/lib/store/selectors';
 import { PillButton } from '@/ui/controls/PillButton';
-import { Avatar } from '@/ui/graphics/Avatar';
+import { PersonAvatar } from '@/ui/graphics/PersonAvatar';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { Row } from '@/ui/lists/Row';
 import { RowGroup } from '@/ui/lists/RowGroup';
@@ -85,7 +85,7 @@ export function TaskSheet({ contactId, task, hasContactLink, onClosed }: TaskShe
       {contact && (
         <RowGroup>
           <Row
-            leading={<Avatar id={contact.id} name={contact.name} />}
+            leading={<PersonAvatar id={contact.id} name={contact.name} />}
             title={contact.name}
             subtitle={formatContactSubtitle(contact)}
             numberOfLines={1}

@@ -8,7 +8,7 @@ import type { Task } from '@/lib/api/types';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { runSync } from '@/lib/sync/runSync';
 import { RoundButton } from '@/ui/controls/RoundButton';
-import { Screen } from '@/ui/layout/Screen';
+import { PlainScreen } from '@/ui/layout/PlainScreen';
 import { ScrollScreen } from '@/ui/layout/ScrollScreen';
 import { StackHeader } from '@/ui/layout/StackHeader';
 
@@ -40,9 +40,9 @@ export function TasksScreen(): ReactElement {
   return (
     <>
       {openTasks.length > 0 ? (
-        <Screen header={header}>
+        <PlainScreen header={header}>
           <TaskList openTasks={openTasks} onEdit={openTask} />
-        </Screen>
+        </PlainScreen>
       ) : (
         <ScrollScreen header={header} onRefresh={() => dispatch(runSync())}>
           <TasksEmptyState hasContacts={hasContacts} onAdd={openPicker} />

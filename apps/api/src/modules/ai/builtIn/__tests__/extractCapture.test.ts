@@ -7,7 +7,7 @@ import { extractCapture } from '../extraction/extractCapture';
 
 const WEDNESDAY = '2027-01-13T09:00:00Z';
 
-function extract(text: string, capturedAt = WEDNESDAY, timeZone = 'Europe/Berlin') {
+function extractFields(text: string, capturedAt = WEDNESDAY, timeZone = 'Europe/Berlin') {
   return extractCapture({ text, capturedAt, timeZone, locale: 'en' });
 }
 
@@ -36,7 +36,7 @@ describe('name', () => {
     ['is null for a pronoun', 'she is looking for a co-founder', null],
     ['is null for a description', 'met a woman who sells garden furniture she needs a van', null],
   ])('%s', (_rule, text, name) => {
-    expect(extract(text).person.name).toBe(name);
+    expect(extractFields(text).person.name).toBe(name);
   });
 });
 
@@ -57,7 +57,7 @@ describe('role and company', () => {
     ['Ida used to be a banker, now a saddler', 'saddler', undefined],
     ['Met Ida at Slush, her husband is a dentist', undefined, undefined],
   ])('reads "%s"', (text, role, company) => {
-    expect(extract(text).person).toEqual({ name: expect.any(String), role, company });
+    expect(extractFields(text).person).toEqual({ name: expect.any(String), role, company });
   });
 });
 
@@ -74,7 +74,7 @@ describe('seeks', () => {
     ['ends at an emoji', 'Ida needs a nanny ❤️ great evening', ['needs a nanny']],
     ['ends before a task', 'ida needs a nanny call her tomorrow', ['needs a nanny']],
   ])('%s', (_rule, text, seeks) => {
-    expect(extract(text).seeks).toEqual(seeks);
+    expect(extractFields(text).seeks).toEqual(seeks);
   });
 });
 
@@ -87,7 +87,7 @@ describe('offers', () => {
     ['reads availability', 'Ida has six desks to sublet', ['has six desks to sublet']],
     ['reads shorthand', 'Ida Brandt - SEO consulting', ['SEO consulting']],
   ])('%s', (_rule, text, offers) => {
-    expect(extract(text).offers).toEqual(offers);
+    expect(extractFields(text).offers).toEqual(offers);
   });
 });
 
@@ -105,7 +105,7 @@ describe('facts', () => {
     ['Buy Ida a birthday present by 3 May', {}],
     ['Ida, phone +49 171 2345678, email ida@example.com', { phone: '+49 171 2345678', email: 'ida@example.com' }],
   ])('reads "%s"', (text, facts) => {
-    expect(extract(text).facts).toEqual(facts);
+    expect(extractFields(text).facts).toEqual(facts);
   });
 });
 
@@ -121,7 +121,7 @@ describe('task', () => {
     ['Tomorrow morning, ring Ida', 'call', '2027-01-14'],
     ['Need to send Ida the slides', 'send', undefined],
   ])('reads "%s"', (text, kind, dueAt) => {
-    expect(extract(text).task).toEqual({ kind, dueAt, title: expect.any(String) });
+    expect(extractFields(text).task).toEqual({ kind, dueAt, title: expect.any(String) });
   });
 
   it.each([
@@ -130,22 +130,24 @@ describe('task', () => {
     'Ida wants to book a venue',
     'No need to follow up',
   ])('finds none in "%s"', (text) => {
-    expect(extract(text).task).toBeUndefined();
+    expect(extractFields(text).task).toBeUndefined();
   });
 
   it('has a title without the reminder phrase', () => {
-    expect(extract('remind me to call Lena on Friday').task?.title).toBe('Call Lena');
+    expect(extractFields('remind me to call Lena on Friday').task?.title).toBe('Call Lena');
   });
 
   it("counts from the capture's date in its time zone", () => {
-    expect(extract('Call Ida tomorrow', '2027-06-23T20:00:00Z', 'Pacific/Auckland').task?.dueAt).toBe('2027-06-25');
+    expect(extractFields('Call Ida tomorrow', '2027-06-23T20:00:00Z', 'Pacific/Auckland').task?.dueAt).toBe(
+      '2027-06-25',
+    );
   });
 
   it.each([
     ['Europe/London', '2027-03-04'],
     ['America/Chicago', '2027-04-03'],
   ])('reads 4/3 as people in %s write it', (timeZone, dueAt) => {
-    expect(extract('Call Ida on 4/3', WEDNESDAY, timeZone).task?.dueAt).toBe(dueAt);
+    expect(extractFields('Call Ida on 4/3', WEDNESDAY, timeZone).task?.dueAt).toBe(dueAt);
   });
 });
 
@@ -164,7 +166,7 @@ it('gives valid, verbatim output for any text', () => {
 
   fastCheck.assert(
     fastCheck.property(text, (value) => {
-      const output = extract(value);
+      const output = extractFields(value);
 
       expect(extractCaptureOutputSchema.parse(output)).toEqual(output);
       expect([...output.seeks, ...output.offers].filter((sentence) => !value.includes(sentence))).toEqual([]);

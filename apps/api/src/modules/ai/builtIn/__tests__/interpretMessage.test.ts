@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { interpretMessage } from '../interpretMessage';
 
-function interpret(text: string, previousQuestion: string | null = null) {
+function interpretText(text: string, previousQuestion: string | null = null) {
   return interpretMessage({ text, previousQuestion, locale: 'en' });
 }
 
@@ -27,7 +27,7 @@ describe('intent', () => {
     'Wen kenne ich in Köln',
     'Steuerberater Leipzig',
   ])('is search for "%s"', (text) => {
-    expect(interpret(text)).toMatchObject({ intent: 'search', question: text });
+    expect(interpretText(text)).toMatchObject({ intent: 'search', question: text });
   });
 
   it.each([
@@ -46,7 +46,7 @@ describe('intent', () => {
     'Lena morgen anrufen',
     'Die Lena wohnt jetzt in Bonn',
   ])('is save for "%s"', (text) => {
-    expect(interpret(text)).toMatchObject({ intent: 'save', question: text });
+    expect(interpretText(text)).toMatchObject({ intent: 'save', question: text });
   });
 
   it.each([
@@ -54,7 +54,7 @@ describe('intent', () => {
     ['Merk dir: Lena mag Jazz', 'Lena mag Jazz'],
     ['Notiere, dass Lena in Bonn wohnt', 'Lena in Bonn wohnt'],
   ])('drops the command from "%s"', (text, question) => {
-    expect(interpret(text)).toMatchObject({ intent: 'save', question });
+    expect(interpretText(text)).toMatchObject({ intent: 'save', question });
   });
 });
 
@@ -68,7 +68,7 @@ describe('needKind', () => {
     ['Who do I need for a patent?', 'offer'],
     ['Wen brauche ich für ein Patent?', 'offer'],
   ])('of "%s" is %s', (text, needKind) => {
-    expect(interpret(text).needKind).toBe(needKind);
+    expect(interpretText(text).needKind).toBe(needKind);
   });
 });
 
@@ -81,10 +81,10 @@ describe('a follow-up', () => {
     ['Who can help with taxes?', 'and who sells bikes?', 'and who sells bikes?'],
     ['Who can help with taxes?', 'designer', 'designer'],
   ])('to "%s" turns "%s" into "%s"', (previousQuestion, text, question) => {
-    expect(interpret(text, previousQuestion).question).toBe(question);
+    expect(interpretText(text, previousQuestion).question).toBe(question);
   });
 
   it('keeps the need kind of the previous question', () => {
-    expect(interpret('and in Berlin?', 'Who needs a designer?').needKind).toBe('seek');
+    expect(interpretText('and in Berlin?', 'Who needs a designer?').needKind).toBe('seek');
   });
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { avatarTintsByScheme } from '@/lib/theme/colors';
 import { radii, sizes } from '@/lib/theme/metrics';
-import { useTheme } from '@/lib/theme/ThemeProvider';
+import { useAppTheme } from '@/lib/theme/ThemeProvider';
 import { AppText } from '@/ui/text/AppText';
 
 const TEXT_VARIANTS = { small: 'tiny', medium: 'secondaryStrong', large: 'title', hero: 'name' } as const;
 
-interface AvatarProps {
+interface PersonAvatarProps {
   /** Selects the tint, so that a renamed person keeps their color. */
   id: string;
   name: string;
@@ -28,8 +28,8 @@ function sumCharacterCodes(text: string): number {
   return [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
 }
 
-export function Avatar({ id, name, size = 'medium' }: AvatarProps): ReactElement {
-  const tints = avatarTintsByScheme[useTheme().colorScheme];
+export function PersonAvatar({ id, name, size = 'medium' }: PersonAvatarProps): ReactElement {
+  const tints = avatarTintsByScheme[useAppTheme().colorScheme];
   const tint = tints[sumCharacterCodes(id) % tints.length] ?? tints[0];
   const diameter = sizes.avatar[size];
   const initials = getInitials(name);

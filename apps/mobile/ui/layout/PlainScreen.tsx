@@ -8,7 +8,7 @@ import { spacing } from '@/lib/theme/metrics';
 
 import { useBottomPadding } from './useBottomPadding';
 
-export interface ScreenProps {
+export interface PlainScreenProps {
   header?: ReactNode;
   /** Fixed at the bottom, and above the keyboard while it is open. */
   footer?: ReactNode;
@@ -16,7 +16,7 @@ export interface ScreenProps {
 }
 
 /** The page without margins or scrolling, for content that brings its own. */
-export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+export function PlainScreen({ header, footer, children }: PlainScreenProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
