@@ -46,3 +46,20 @@ it('recovers from unreadable storage on retry', async () => {
 
   expect(await screen.findByText('Assistant')).toBeOnTheScreen();
 });
+
+it('recovers from a crash on retry', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const getAvailability = jest.fn(() => {
+    throw new Error('The recognizer crashed');
+  });
+  const { user } = await renderApp({
+    prepare: async (adapters) => void Object.assign(adapters.speechRecognizer, { getAvailability }),
+  });
+  await screen.findByText('Something went wrong');
+  getAvailability.mockImplementation(async () => 'available');
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Assistant')).toBeOnTheScreen();
+  consoleSpy.mockRestore();
+});

@@ -9,7 +9,7 @@ export default {
   failedWithChanges_one: 'Synchronisieren klappt gerade nicht. {{count, number}} Änderung wartet.',
   failedWithChanges_other: 'Synchronisieren klappt gerade nicht. {{count, number}} Änderungen warten.',
   retrying: 'Wird synchronisiert …',
-  expired: 'Melde dich erneut an, um zu synchronisieren. Nichts geht verloren.',
+  expired: 'Melde dich erneut an, um zu synchronisieren. Deine Änderungen bleiben auf diesem Handy.',
   signIn: 'Anmelden',
   firstSync: 'Deine Kontakte werden geladen …',
   outboxFull:

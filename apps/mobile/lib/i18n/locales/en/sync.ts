@@ -6,7 +6,7 @@ export default {
   failedWithChanges_one: 'Can’t sync right now. {{count, number}} change is waiting.',
   failedWithChanges_other: 'Can’t sync right now. {{count, number}} changes are waiting.',
   retrying: 'Syncing…',
-  expired: 'Sign in again to sync. Nothing is lost.',
+  expired: 'Sign in again to sync. Your changes stay on this phone.',
   signIn: 'Sign in',
   firstSync: 'Loading your contacts…',
   outboxFull: 'This phone holds as many unsynced changes as it can (1.5 MB). Go online, then try again.',
