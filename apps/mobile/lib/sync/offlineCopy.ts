@@ -1,7 +1,7 @@
 import type { RecordOf, RecordType, SyncPage } from '@/lib/api/types';
 import type { RecordRow } from '@/lib/device/recordStore';
 import { applyPage } from '@/lib/records/applyChanges';
-import { EMPTY_RECORD_SET, RECORD_TYPES } from '@/lib/records/recordSet';
+import { EMPTY_RECORD_SET, RECORD_TYPES, type RecordSet } from '@/lib/records/recordSet';
 import { RecordSetEditor } from '@/lib/records/RecordSetEditor';
 import { type Checkpoint, offlineCopyReplaced } from '@/lib/store/slices/offlineCopy';
 import type { AppThunk } from '@/lib/store/types';
@@ -33,6 +33,18 @@ function advanceCheckpoint({ firstSync }: Checkpoint, page: SyncPage, rowCount: 
   };
 }
 
+/**
+ * Removes a suggestion with its contact instead of by its own tombstone, which can arrive a page earlier. In between,
+ * a queued creation of the same pair would show a dismissed suggestion again.
+ */
+function listDeletions(records: RecordSet, page: SyncPage): SyncPage['deletions'] {
+  const deletions = page.deletions.filter(({ type }) => type !== 'introSuggestion');
+  const suggestionIds = deletions.flatMap(({ type, id }) =>
+    type === 'contact' ? (records.suggestionIdsByContactId.get(id) ?? []) : [],
+  );
+  return [...deletions, ...suggestionIds.map((id) => ({ type: 'introSuggestion' as const, id }))];
+}
+
 /** Stores a pulled page, and only then shows it. */
 export function commitPage(page: SyncPage): AppThunk {
   return async (dispatch, getState, { adapters: { recordStore } }) => {
@@ -43,7 +55,8 @@ export function commitPage(page: SyncPage): AppThunk {
     if (rows.length + page.deletions.length === 0 && !previousCheckpoint.firstSync) return;
 
     const checkpoint = advanceCheckpoint(previousCheckpoint, page, rows.length);
-    await recordStore.commitRows({ rows, deletions: page.deletions, checkpoint: JSON.stringify(checkpoint) });
-    dispatch(offlineCopyReplaced({ records: applyPage(records, page), checkpoint }));
+    const deletions = listDeletions(records, page);
+    await recordStore.commitRows({ rows, deletions, checkpoint: JSON.stringify(checkpoint) });
+    dispatch(offlineCopyReplaced({ records: applyPage(records, { ...page, deletions }), checkpoint }));
   };
 }
