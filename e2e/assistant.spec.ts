@@ -46,3 +46,15 @@ test('a note told to the assistant is stored only after Save', async ({ app, pag
   await expect(page.getByText('Saved. I’ll remember that.')).toBeVisible();
   await expect.poll(() => app.fetchRecords()).toMatchObject({ contact: [{ homeCity: 'Bonn' }], message: [{}, {}] });
 });
+
+test('an instant answer scrolls into view when the history fills the screen', async ({ app, page }) => {
+  await openAssistant(app, page, LENA_NOTE);
+  for (const resultCount of [1, 2, 3, 4]) {
+    await askAssistant(page, 'Who is a tax advisor?');
+    await expect(getResult(page, 'Lena Kraus')).toHaveCount(resultCount);
+  }
+
+  await askAssistant(page, 'Do I know a dentist?');
+
+  await expect(page.getByText('Nobody in your contacts matches that.')).toBeInViewport({ ratio: 1 });
+});

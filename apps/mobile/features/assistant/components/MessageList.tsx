@@ -11,6 +11,8 @@ import { PendingReply } from './PendingReply';
 
 /** The space above a reply that shows the last lines of its question. */
 const QUESTION_PREVIEW_HEIGHT = 80;
+/** A scroll stops short when the list is laid out again during it, as happens when a reply arrives at once. */
+const LAYOUT_DELAY_MS = 100;
 
 interface MessageListProps {
   history: AssistantMessage[];
@@ -42,7 +44,10 @@ export function MessageList({ history, pendingExchange, onRetry, onEdit }: Messa
   }
 
   const handleReplyChange = useEffectEvent(() => revealLastReply(true));
-  useEffect(() => handleReplyChange(), [lastItemId, pendingExchange]);
+  useEffect(() => {
+    const timer = setTimeout(() => handleReplyChange(), LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [lastItemId, pendingExchange]);
 
   function renderContent(item: ListItem): ReactElement {
     if (!('exchange' in item)) return <MessageItem message={item} />;

@@ -56,11 +56,11 @@ export function NoteSheet({ contactId, note, isInvitation = false, onClosed }: N
   async function handleClosed(): Promise<void> {
     const text = textToConfirmRef.current;
     textToConfirmRef.current = null;
-    if (text !== null && (await confirmSentence(text, { contactId })) === 'failed') {
-      setFailure({ count: (failure?.count ?? 0) + 1, text });
-    } else {
-      onClosed();
-    }
+    if (text === null) return onClosed();
+
+    // Reported before the Confirm sheet opens: after it, the user may already have opened another sheet.
+    const outcome = await confirmSentence(text, { contactId, onDraftStored: onClosed });
+    if (outcome === 'failed') setFailure({ count: (failure?.count ?? 0) + 1, text });
   }
 
   return (

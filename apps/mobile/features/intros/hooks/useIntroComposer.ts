@@ -32,7 +32,7 @@ export function useIntroComposer(intro: Intro): IntroComposerState {
   const [isOpen, setIsOpen] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
   // A second tap can arrive before the render that disables the button.
-  const isSharingRef = useRef(false);
+  const pendingShareRef = useRef<Promise<void> | null>(null);
 
   function confirmSent(): Promise<boolean> {
     return confirm({
@@ -58,11 +58,13 @@ export function useIntroComposer(intro: Intro): IntroComposerState {
   }
 
   async function shareDraft(): Promise<void> {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
+    if (pendingShareRef.current) return;
     setIsSharing(true);
-    await presentShareSheet().catch(() => showToast({ variant: 'error', message: t('composer.shareFailed') }));
-    isSharingRef.current = false;
+    pendingShareRef.current = presentShareSheet().catch(() =>
+      showToast({ variant: 'error', message: t('composer.shareFailed') }),
+    );
+    await pendingShareRef.current;
+    pendingShareRef.current = null;
     setIsSharing(false);
   }
 
@@ -74,7 +76,7 @@ export function useIntroComposer(intro: Intro): IntroComposerState {
 
   async function requestClose(): Promise<void> {
     // On iOS, closing the composer would also dismiss the share sheet that it presents.
-    if (isSharingRef.current) return;
+    await pendingShareRef.current;
     if (!draft.hasUnusedEdits || (await confirmDiscard())) setIsOpen(false);
   }
 
