@@ -48,6 +48,6 @@ test('large import', async ({ app, page, translate, saveScreenshot }) => {
   await saveScreenshot('import-progress');
 
   await app.changeFakeSettings({ isOnline: false });
-  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(page.getByText(translate('import:progress.waitingTitle'))).toBeVisible();
   await saveScreenshot('import-offline');
 });

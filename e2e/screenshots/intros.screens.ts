@@ -52,6 +52,7 @@ test('all suggestions', async ({ app, page, translate, saveScreenshot }) => {
 
   await page.getByRole('button', { name: translate('intros:showAll') }).click();
   await getButton('intros:dismiss').click();
+  await saveScreenshot('intros-dismissed');
   await getButton('intros:dismiss').click();
   await expect(page.getByText(translate('intros:empty.title'))).toBeVisible();
   await saveScreenshot('intros-empty');

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useOverlayLayer } from './OverlayLayers';
 
 /** UIKit removes a modal's view controller shortly after React hides it, and presents no other until then. */
-const NATIVE_DISMISSAL_MS = 80;
+const NATIVE_DISMISSAL_MS = Platform.OS === 'ios' ? 80 : 0;
 
 interface Presentation {
   layerId: string;
